@@ -1,0 +1,81 @@
+// A camera is { lat, lon, zoom }; a view adds its width and height in points.
+import { latOfWorldY, lonOfWorldX, worldX, worldY } from "../geo.js";
+
+export const MIN_ZOOM = 3;
+export const MAX_ZOOM = 19;
+export const WALKING_ZOOM = 14;
+const WIDEST_OPENING_ZOOM = 10;
+const VENUES_TO_OPEN_ON = 8;
+const CLOSEST_FRAMING_ZOOM = 16;
+// Framed venues stay clear of the controls that float over the map's edges.
+const FRAME_SHARE = 0.62;
+// Pins closer than this, in points, hide each other.
+const PIN_SPACING = 24;
+
+/** The world's width in points. */
+export const worldSize = (zoom) => 256 * 2 ** zoom;
+
+/** The view's edges as fractions of the world, with `margin` views added on each side. */
+export function boundsOf(view, margin = 0) {
+  const scale = (0.5 + margin) / worldSize(view.zoom);
+  const [x, y] = [worldX(view.lon), worldY(view.lat)];
+  return {
+    left: x - view.width * scale,
+    right: x + view.width * scale,
+    top: y - view.height * scale,
+    bottom: y + view.height * scale,
+  };
+}
+
+/** Centred on a point: a walk wide, or wider until a handful of venues show. */
+export function cameraAround(point, table, rows, size) {
+  const [x, y] = [worldX(point.lon), worldY(point.lat)];
+  const zooms = Float64Array.from(rows, (row) =>
+    zoomToFit(2 * Math.abs(table.x[row] - x), 2 * Math.abs(table.y[row] - y), size, 0.85),
+  ).sort();
+  const fitting = zooms[Math.max(0, zooms.length - VENUES_TO_OPEN_ON)] ?? WIDEST_OPENING_ZOOM;
+  const zoom = Math.max(WIDEST_OPENING_ZOOM, Math.min(WALKING_ZOOM, fitting));
+  return { lat: point.lat, lon: point.lon, zoom };
+}
+
+/** Frames the `count` rows nearest to a point. */
+export function cameraOnNearest(point, table, rows, size, count) {
+  const [x, y] = [worldX(point.lon), worldY(point.lat)];
+  const nearest = Array.from(rows, (row) => [
+    (table.x[row] - x) ** 2 + (table.y[row] - y) ** 2,
+    row,
+  ])
+    .sort((a, b) => a[0] - b[0])
+    .slice(0, count)
+    .map(([, row]) => row);
+  const { centre, width, height } = boxAround(table, nearest);
+  return {
+    ...centre,
+    zoom: Math.min(CLOSEST_FRAMING_ZOOM, zoomToFit(width, height, size, FRAME_SHARE)),
+  };
+}
+
+/** The closer camera that pulls a cluster apart, or null when no zoom can. */
+export function cameraIntoCluster(table, rows, view) {
+  const { centre, width, height } = boxAround(table, rows);
+  const tooTight = Math.max(width, height) * worldSize(MAX_ZOOM) < PIN_SPACING;
+  if (tooTight || view.zoom > MAX_ZOOM - 0.1) return null;
+  const fitting = Math.min(zoomToFit(width, height, view, FRAME_SHARE), view.zoom + 3);
+  return { ...centre, zoom: Math.min(MAX_ZOOM, Math.max(view.zoom + 1, fitting)) };
+}
+
+function zoomToFit(width, height, size, share) {
+  return Math.log2((share * Math.min(size.width / width, size.height / height)) / 256);
+}
+
+function boxAround({ x, y }, rows) {
+  let [left, right, top, bottom] = [1, 0, 1, 0];
+  for (const row of rows) {
+    left = Math.min(left, x[row]);
+    right = Math.max(right, x[row]);
+    top = Math.min(top, y[row]);
+    bottom = Math.max(bottom, y[row]);
+  }
+  const centre = { lat: latOfWorldY((top + bottom) / 2), lon: lonOfWorldX((left + right) / 2) };
+  return { centre, width: right - left, height: bottom - top };
+}

@@ -1,0 +1,67 @@
+import { latOfWorldY, lonOfWorldX, worldX, worldY } from "../geo.js";
+import { boundsOf } from "./camera.js";
+
+// The phone's zoom is derived from its region, and can fall just short of a whole number.
+const ZOOM_TOLERANCE = 0.01;
+const HEAT_MARGIN = 0.5;
+const CLUSTER_MARGIN = 0.1;
+
+/** All that the scene needs from a camera position, whatever the hour. Done once per pan. */
+export function frameView(selection, view, userPosition) {
+  const { x, y } = selection.table;
+  const { left, right, top, bottom } = boundsOf(view);
+  const heatBounds = boundsOf(view, HEAT_MARGIN);
+  const { left: farLeft, right: farRight, top: farTop, bottom: farBottom } = heatBounds;
+  const rows = selection.rows;
+  const inView = new Int32Array(rows.length);
+  const nearView = new Int32Array(rows.length);
+  let inViewCount = 0;
+  let nearViewCount = 0;
+  for (let i = 0; i < rows.length; i++) {
+    const row = rows[i];
+    const rowX = x[row];
+    const rowY = y[row];
+    if (rowX < farLeft || rowX > farRight || rowY < farTop || rowY > farBottom) continue;
+    nearView[nearViewCount++] = row;
+    if (rowX >= left && rowX <= right && rowY >= top && rowY <= bottom) inView[inViewCount++] = row;
+  }
+
+  const zoomLevel = Math.floor(view.zoom + ZOOM_TOLERANCE);
+  const origin = userPosition ?? view;
+  return {
+    selection,
+    zoomLevel,
+    heatBounds,
+    inView: inView.subarray(0, inViewCount),
+    nearView: nearView.subarray(0, nearViewCount),
+    groups: groupsInView(selection, view, zoomLevel),
+    originX: worldX(origin.lon),
+    originY: worldY(origin.lat),
+  };
+}
+
+/** How busy the area in view is at an hour: its mean score, closed venues counting as 0. */
+export function areaScore({ inView }, { readings }) {
+  let total = 0;
+  for (let i = 0, count = inView.length; i < count; i++) {
+    const reading = readings[inView[i]];
+    if (reading > 0) total += reading;
+  }
+  return total === 0 ? 0 : Math.round(total / inView.length);
+}
+
+export function isAnythingOpen({ inView }, { readings }) {
+  return inView.some((row) => readings[row] >= 0);
+}
+
+function groupsInView({ clusters, nextMember }, view, zoomLevel) {
+  const { left, right, top, bottom } = boundsOf(view, CLUSTER_MARGIN);
+  const box = [lonOfWorldX(left), latOfWorldY(bottom), lonOfWorldX(right), latOfWorldY(top)];
+  return clusters.getClusters(box, zoomLevel).map(({ properties, geometry }) => {
+    const count = properties.point_count ?? 1;
+    const members = new Int32Array(count);
+    for (let i = 0, row = properties.first; i < count; i++, row = nextMember[row]) members[i] = row;
+    const [lon, lat] = geometry.coordinates;
+    return { lat, lon, members, place: `${lat.toFixed(6)},${lon.toFixed(6)}` };
+  });
+}

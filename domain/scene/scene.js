@@ -1,0 +1,18 @@
+import { busiestAt } from "./busiest.js";
+import { heatPoints } from "./heat.js";
+import { FEW_MATCHES, markersAt, shownRows } from "./markers.js";
+
+/** Everything that the map shows of a frame at an hour. This is all the work of a wheel step. */
+export function sceneAt(frame, hour, openOnly) {
+  const matchCount = shownRows(frame.selection.rows, hour, openOnly).length;
+  const inView = shownRows(frame.inView, hour, openOnly);
+  const fewMatches = (frame.selection.narrowed || openOnly) && matchCount <= FEW_MATCHES;
+  return {
+    heat: heatPoints(frame, hour),
+    ...markersAt(frame, hour, { openOnly, inView, fewMatches }),
+    busiest: busiestAt(frame, hour),
+    matchCount,
+    inViewCount: inView.length,
+    fewMatches,
+  };
+}

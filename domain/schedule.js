@@ -1,0 +1,75 @@
+import { NIGHT_STARTS_AT, usualHoursOf } from "./kindDefaults.js";
+import { DAY_MINUTES, WEEK_MINUTES, minutesOfClock } from "./time.js";
+
+const assumedSchedules = new Map();
+
+/**
+ * When a venue is open, as flat [start, end) pairs of week minutes.
+ * `assumed` marks the usual hours of its kind, standing in for unknown ones.
+ */
+export function scheduleOf(venue, city) {
+  if (venue.openingHours.length > 0) return { assumed: false, spans: spansOf(venue.openingHours) };
+  const key = `${venue.kind} ${city.closesBy}`;
+  if (!assumedSchedules.has(key)) {
+    assumedSchedules.set(key, { assumed: true, spans: spansOf(assumedHours(venue.kind, city)) });
+  }
+  return assumedSchedules.get(key);
+}
+
+// `learned` says that the hour has enough history, which outranks assumed hours but not listed ones.
+export function isOpenAt(schedule, weekMinute, learned) {
+  return isOpenWithin(schedule, weekMinute, weekMinute + 1, learned);
+}
+
+export function isOpenInSlot(schedule, slot, learned) {
+  return isOpenWithin(schedule, slot * 60, slot * 60 + 60, learned);
+}
+
+/** Each day's periods in order of opening, today's first. */
+export function weekFrom(openingHours, today) {
+  return Array.from({ length: 7 }, (_, offset) => {
+    const weekday = (today + offset) % 7;
+    const periods = openingHours
+      .filter((period) => period.weekday === weekday)
+      .sort((a, b) => minutesOfClock(a.open) - minutesOfClock(b.open));
+    return { weekday, periods };
+  });
+}
+
+function isOpenWithin({ assumed, spans }, from, to, learned) {
+  if (assumed && learned) return true;
+  for (let i = 0; i < spans.length; i += 2) {
+    if (spans[i] < to && spans[i + 1] > from) return true;
+  }
+  return false;
+}
+
+function spansOf(openingHours) {
+  const spans = [];
+  for (const { weekday, open, close } of openingHours) {
+    const opens = minutesOfClock(open);
+    const length = (minutesOfClock(close) - opens + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
+    const start = weekday * DAY_MINUTES + opens;
+    spans.push(start, start + length);
+    // Saturday night runs on into the start of the week.
+    if (start + length > WEEK_MINUTES) spans.push(0, start + length - WEEK_MINUTES);
+  }
+  return spans;
+}
+
+function assumedHours(kind, { closesBy }) {
+  const [open, usualClose] = usualHoursOf(kind);
+  const close =
+    closesBy && intoNight(closesBy) < closingMinute(open, usualClose) ? closesBy : usualClose;
+  if (close === closesBy && intoNight(close) <= intoNight(open)) return [];
+  return Array.from({ length: 7 }, (_, weekday) => ({ weekday, open, close }));
+}
+
+function intoNight(clock) {
+  const minutes = minutesOfClock(clock);
+  return minutes > NIGHT_STARTS_AT * 60 ? minutes : minutes + DAY_MINUTES;
+}
+
+function closingMinute(open, close) {
+  return minutesOfClock(close) + (close <= open ? DAY_MINUTES : 0);
+}

@@ -1,0 +1,56 @@
+// The short build saves 700 KB in the app. Intl is no option: some phones lack Europe/Kyiv.
+import moment from "moment-timezone/builds/moment-timezone-with-data-10-year-range.js";
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 24 * 60;
+export const WEEK_MINUTES = 7 * DAY_MINUTES;
+export const WHEEL_STEPS = 13;
+
+// 1 January 1970 was a Thursday, and weeks start on Sunday.
+const EPOCH_WEEK_MINUTE = 4 * DAY_MINUTES;
+
+export const isTimeZone = (name) => moment.tz.zone(name) !== null;
+
+export const toIso = (instant) => new Date(instant).toISOString();
+
+/** Minutes since Sunday 00:00 on the city's wall clock. */
+export function weekMinuteOf(instant, zone) {
+  return (Math.floor(wallTime(instant, zone) / MINUTE_MS) + EPOCH_WEEK_MINUTE) % WEEK_MINUTES;
+}
+
+/** Hours since Sunday 00:00 on the city's wall clock: the key of history and forecasts. */
+export const slotOf = (instant, zone) => Math.floor(weekMinuteOf(instant, zone) / 60);
+
+export const weekdayOf = (instant, zone) => Math.floor(slotOf(instant, zone) / 24);
+
+export const hourStartOf = (instant, zone) => instant - (wallTime(instant, zone) % HOUR_MS);
+
+/** The present hour and the next twelve, in real hours, so a clock change skips or repeats one. */
+export function wheelHourStarts(instant, zone) {
+  const first = hourStartOf(instant, zone);
+  return Array.from({ length: WHEEL_STEPS }, (_, step) => first + step * HOUR_MS);
+}
+
+export const formatClock = (instant, zone) => wallIso(instant, zone).slice(11, 16);
+
+/** YYYY-MM-DD on the city's calendar. */
+export const formatDate = (instant, zone) => wallIso(instant, zone).slice(0, 10);
+
+export const minutesOfClock = (clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+
+/** The instant at which the city's wall clock shows a weekday and time, in the week of `near`. */
+export function instantInWeek(near, zone, weekday, clock) {
+  const minutes = minutesOfClock(clock);
+  const day = moment.tz(near, zone).day(weekday).startOf("day");
+  return day.set({ hour: Math.floor(minutes / 60), minute: minutes % 60 }).valueOf();
+}
+
+function wallTime(instant, zone) {
+  return instant - moment.tz.zone(zone).utcOffset(instant) * MINUTE_MS;
+}
+
+function wallIso(instant, zone) {
+  return toIso(wallTime(instant, zone));
+}

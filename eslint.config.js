@@ -1,0 +1,53 @@
+import js from "@eslint/js";
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const forbid = (target, from) => ({
+  target,
+  from,
+  message: "Imports run mobile → domain ← server.",
+});
+
+export default defineConfig([
+  globalIgnores(["preview", "data", "mobile/android", "mobile/ios", "**/.expo"]),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: "latest" },
+    settings: {
+      // This resolver follows package exports and the #domain alias; no type checker runs.
+      "import/resolver": { typescript: { extensions: [".js", ".json"] } },
+    },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            forbid("./domain", ["./server", "./mobile"]),
+            forbid("./server", "./mobile"),
+            forbid("./mobile", "./server"),
+          ],
+        },
+      ],
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+    },
+  },
+  {
+    ignores: ["mobile/src/**", "domain/*.js", "domain/scene/**"],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["domain/*.js", "domain/scene/**"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now", message: "Take the instant as an argument." },
+      ],
+    },
+  },
+]);
