@@ -1,0 +1,91 @@
+import { isTimeZone } from "#domain/time.js";
+import { foldText } from "#domain/text.js";
+import { randomId } from "../db/ids.js";
+import { Refusal, notFound } from "../refusal.js";
+
+export function cityOfRow(row) {
+  const {
+    id,
+    name,
+    country,
+    status,
+    centerLat,
+    centerLon,
+    radiusKm,
+    timezone,
+    closesBy,
+    voteCount,
+  } = row;
+  return {
+    ...{ id, name, country, status, centerLat, centerLon, radiusKm, timezone, closesBy, voteCount },
+    credits: JSON.parse(row.credits),
+  };
+}
+
+export const readCityRows = (db) => db.selectFrom("cities").selectAll().orderBy("id").execute();
+
+export async function readLiveCity(db, id) {
+  const live = (await readCityRows(db)).filter((row) => row.status === "live");
+  const row = live.find((city) => city.id === id);
+  if (row) return cityOfRow(row);
+  const message = `There is no live city "${id}". Live cities: ${live.map((city) => city.id).join(", ")}`;
+  throw new Refusal("not_found", { message });
+}
+
+export async function createCandidate(db, { name, country }) {
+  const insert = (id) =>
+    db
+      .insertInto("cities")
+      .values({ id, name, country, status: "candidate" })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+  // An operator types this id to launch the city, so it is the name wherever that can be.
+  const slug =
+    foldText(name)
+      .match(/[a-z0-9]+/g)
+      ?.join("-") ?? "city";
+  return cityOfRow((await insert(slug)) ?? (await insert(`${slug}-${randomId()}`)));
+}
+
+export function updateCandidate(db, id, changes) {
+  return db
+    .transaction()
+    .execute(async (trx) => cityOfRow(await changeCandidate(trx, id, changes)));
+}
+
+export function removeCandidate(db, id) {
+  return db.transaction().execute(async (trx) => {
+    await changeCandidate(trx, id, {});
+    await trx.deleteFrom("cities").where("id", "=", id).execute();
+  });
+}
+
+export function launchCity(db, id, place) {
+  if (!isTimeZone(place.timezone)) {
+    throw new Error(`"${place.timezone}" is not a time zone; use a name like Europe/Berlin`);
+  }
+  return db.transaction().execute(async (trx) => {
+    const row = await changeCandidate(trx, id, { ...place, status: "live", voteCount: 0 });
+    await trx.deleteFrom("votes").where("cityId", "=", id).execute();
+    return cityOfRow(row);
+  });
+}
+
+/** Updates a city, which locks it, or refuses if it is not a candidate. */
+export async function changeCandidate(trx, id, changes) {
+  const row = await trx
+    .updateTable("cities")
+    .set({ status: "candidate", ...changes })
+    .where("id", "=", id)
+    .where("status", "=", "candidate")
+    .returningAll()
+    .executeTakeFirst();
+  if (row) return row;
+  await trx
+    .selectFrom("cities")
+    .select("id")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(notFound);
+  throw new Refusal("city_not_candidate");
+}

@@ -1,0 +1,18 @@
+import { Migrator, SqliteAdapter, sql } from "kysely";
+import * as core from "./migrations/001-core.js";
+
+const MIGRATIONS = { "001-core": core };
+
+export async function migrate(db) {
+  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return migrateToLatest(db);
+  // Kysely leaves SQLite migrations outside any transaction, so a crash would leave half a schema.
+  await sql`begin immediate`.execute(db);
+  await migrateToLatest(db);
+  await sql`commit`.execute(db);
+}
+
+async function migrateToLatest(db) {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}
