@@ -1,7 +1,8 @@
 import { Migrator, SqliteAdapter, sql } from "kysely";
 import * as core from "./migrations/001-core.js";
+import * as addresses from "./migrations/002-addresses.js";
 
-const MIGRATIONS = { "001-core": core };
+const MIGRATIONS = { "001-core": core, "002-addresses": addresses };
 
 export async function migrate(db) {
   if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return migrateToLatest(db);

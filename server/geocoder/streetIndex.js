@@ -1,0 +1,67 @@
+import { keysOf, parseStreetName, shortKeysOf } from "./streetName.js";
+
+// In a shorter name one letter often makes another real street: Morel, Moret.
+const SHORTEST_CORRECTED_NAME = 7;
+
+/** Finds streets by name. It holds no address point, so it stays small. */
+export function createStreetIndex() {
+  const byKey = new Map();
+
+  function add({ number, name }) {
+    const { direction, type, words } = parseStreetName(name);
+    const street = { number, direction, type, isShortened: false };
+    for (const key of keysOf(words)) addUnder(key, street);
+    for (const key of shortKeysOf(words)) addUnder(key, { ...street, isShortened: true });
+  }
+
+  function addUnder(key, street) {
+    if (byKey.has(key)) byKey.get(key).push(street);
+    else byKey.set(key, [street]);
+  }
+
+  function find(name) {
+    const wanted = parseStreetName(name);
+    return bestUnder(keysOf(wanted.words), wanted);
+  }
+
+  /** Forgives one slip of a finger, in a name that no street has. */
+  function findMisspelt(name) {
+    const wanted = parseStreetName(name);
+    const keys = keysOf(wanted.words);
+    if (keys.some((key) => byKey.has(key) || /\d/.test(key))) return [];
+    const long = keys.filter((key) => key.length >= SHORTEST_CORRECTED_NAME);
+    const similar = [];
+    for (const known of byKey.keys()) {
+      if (long.some((key) => isOneSlipApart(key, known)) && !/\d/.test(known)) similar.push(known);
+    }
+    return bestUnder(similar, wanted);
+  }
+
+  function bestUnder(keys, wanted) {
+    const streets = keys
+      .flatMap((key) => byKey.get(key) ?? [])
+      .filter((street) => agrees(street, wanted));
+    const least = streets.reduce((best, street) => Math.min(best, looseness(street, wanted)), 3);
+    const best = streets.filter((street) => looseness(street, wanted) === least);
+    return [...new Set(best.map((street) => street.number))];
+  }
+
+  return { add, find, findMisspelt };
+}
+
+// A part may be left out, but a Rue is not the Avenue of that name, nor South Van Ness Van Ness.
+const agrees = (street, { type, direction }) =>
+  (!type || !street.type || type === street.type) && (!direction || direction === street.direction);
+
+const looseness = (street, { type, direction }) =>
+  (street.type !== type) + (street.direction !== direction) + street.isShortened;
+
+/** Whether one letter added, dropped, changed or swapped with the next turns `a` into `b`. */
+function isOneSlipApart(a, b) {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at++;
+  const sameAfter = (inA, inB) => a.slice(at + inA) === b.slice(at + inB);
+  if (a.length !== b.length) return a.length > b.length ? sameAfter(1, 0) : sameAfter(0, 1);
+  return sameAfter(1, 1) || (a[at] === b[at + 1] && a[at + 1] === b[at] && sameAfter(2, 2));
+}
