@@ -6,6 +6,8 @@ export const REPORT_INTERVAL_MS = 30 * MINUTE_MS;
 export const REPORTS_PER_DAY = 20;
 export const PROPOSALS_PER_DAY = 3;
 export const FEEDBACK_PER_DAY = 50;
+// The longest that a healthy socket stays silent.
+export const HEARTBEAT_MS = 20_000;
 
 /** Why a report is refused, as { code, nextAllowedAt? }, or null. `earlier` is the user's reports. */
 export function reportRefusal({ venue, position, earlier, now }) {

@@ -1,7 +1,7 @@
 import { isTimeZone } from "#domain/time.js";
 import { foldText } from "#domain/text.js";
 import { randomId } from "../db/ids.js";
-import { Refusal, notFound } from "../refusal.js";
+import { Refusal } from "../refusal.js";
 
 export function cityOfRow(row) {
   const {
@@ -82,10 +82,11 @@ export async function changeCandidate(trx, id, changes) {
     .returningAll()
     .executeTakeFirst();
   if (row) return row;
-  await trx
+  const city = await trx
     .selectFrom("cities")
-    .select("id")
+    .select("name")
     .where("id", "=", id)
-    .executeTakeFirstOrThrow(notFound);
-  throw new Refusal("city_not_candidate");
+    .executeTakeFirst();
+  if (!city) throw new Refusal("not_found", { message: `There is no city "${id}"` });
+  throw new Refusal("city_not_candidate", { message: `${city.name} is already live` });
 }

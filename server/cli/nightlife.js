@@ -1,7 +1,12 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import { importCommand } from "./importCommand.js";
+import { demoCommand, serveCommand } from "./serveCommands.js";
+import { cityCommand, curatorCommand } from "./staffCommands.js";
 
 const program = new Command("nightlife").description("The Nightlife Heat Map server and its tools");
+for (const command of [serveCommand, demoCommand, importCommand, curatorCommand, cityCommand])
+  program.addCommand(command);
 
 try {
   await program.parseAsync();

@@ -1,0 +1,28 @@
+import { createHash, randomBytes } from "node:crypto";
+import { DAY_MS } from "#domain/time.js";
+import { asUser } from "./asUser.js";
+
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+export const sha256 = (text) => createHash("sha256").update(text).digest("base64url");
+
+export async function openSession(db, userId, now) {
+  const token = randomBytes(32).toString("base64url");
+  const session = { tokenHash: sha256(token), userId, expiresAt: now + SESSION_LIFETIME_MS };
+  await asUser(db, userId, (trx) => trx.insertInto("sessions").values(session).execute());
+  return token;
+}
+
+export function closeSession(db, token) {
+  return db.deleteFrom("sessions").where("tokenHash", "=", sha256(token)).execute();
+}
+
+export function userOfToken(db, token, now) {
+  return db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .select(["id", "email", "displayName", "role", "locale", "createdAt"])
+    .where("tokenHash", "=", sha256(token))
+    .where("expiresAt", ">", now)
+    .executeTakeFirst();
+}

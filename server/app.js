@@ -1,0 +1,101 @@
+import { createRequire } from "node:module";
+import cors from "@fastify/cors";
+import swagger from "@fastify/swagger";
+import Fastify from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
+import { accountRoutes } from "./accounts/routes.js";
+import { cityRoutes } from "./cities/routes.js";
+import { favouriteRoutes } from "./favourites/routes.js";
+import { feedbackRoutes } from "./feedback/routes.js";
+import { healthRoutes } from "./http/health.js";
+import { guardRoutes } from "./http/access.js";
+import { answerError } from "./http/errors.js";
+import { previewRoutes } from "./http/preview.js";
+import { liveRoutes } from "./live/routes.js";
+import { notFound } from "./refusal.js";
+import { reportRoutes } from "./reports/routes.js";
+import { Atlas } from "./scores/atlas.js";
+import { mapRoutes } from "./scores/routes.js";
+import { venueRoutes } from "./venues/routes.js";
+import { voteRoutes } from "./votes/routes.js";
+
+const { version } = createRequire(import.meta.url)("../package.json");
+
+const BODY_LIMIT = 32 * 1024;
+const API_ROUTES = [
+  healthRoutes,
+  accountRoutes,
+  cityRoutes,
+  venueRoutes,
+  reportRoutes,
+  favouriteRoutes,
+  voteRoutes,
+  feedbackRoutes,
+];
+
+/** The whole server, not yet listening. `demo` is the demo's start point, or null for real data. */
+export async function buildApp({ db, clock, settings, demo = null, logger = false }) {
+  const app = Fastify({
+    logger,
+    // Only faults are logged, so a logger per request would be all cost.
+    childLoggerFactory: (shared) => shared,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: 30_000,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
+  acceptEmptyJson(app);
+
+  const atlas = new Atlas({ db, clock, log: app.log });
+  await atlas.start();
+  app.decorate("atlas", atlas);
+  app.addHook("onClose", () => atlas.stop());
+  const services = { db, clock, settings, demo, atlas };
+
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Nightlife Heat Map", version },
+      components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+    },
+  });
+  // The map's two big reads get a scope with no hooks, which keeps them near bare node:http.
+  app.register(async (scope) => {
+    guardRoutes(scope, services);
+    mapRoutes(scope, services);
+  });
+  app.register(async (scope) => {
+    // Any origin may call: sessions travel in a header, never in a cookie.
+    await scope.register(cors, {
+      methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+      strictPreflight: false,
+    });
+    scope.addHook("onRequest", async (_request, reply) => {
+      reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
+    });
+    guardRoutes(scope, services);
+    for (const addRoutes of API_ROUTES) addRoutes(scope, services);
+  });
+  app.register(liveRoutes, services);
+  app.register(previewRoutes);
+  await app.ready();
+  return app;
+}
+
+// Many clients label every request as JSON, even a DELETE with no body.
+function acceptEmptyJson(app) {
+  const parse = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, undefined) : parse(request, body, done),
+  );
+}

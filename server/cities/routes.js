@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { candidateInput, id, instant, point } from "#domain/inputs.js";
+import { toIso } from "#domain/time.js";
+import { forCurators, forGuests } from "../http/access.js";
+import { answer, byId, city, nothing } from "../http/records.js";
+import { createCandidate, removeCandidate, updateCandidate } from "./queries.js";
+
+const catalogue = answer({
+  now: instant,
+  databaseId: z.string(),
+  demo: z.boolean(),
+  demoStart: point.extend({ cityId: id }).nullable(),
+  cities: z.array(city),
+});
+
+export function cityRoutes(app, { db, clock, demo, atlas }) {
+  app.get(
+    "/cities",
+    forGuests("List live and candidate cities", { response: catalogue }),
+    async () => ({
+      now: toIso(clock.now()),
+      databaseId: atlas.databaseId,
+      demo: demo !== null,
+      demoStart: demo,
+      cities: atlas.cities,
+    }),
+  );
+
+  app.post(
+    "/curator/cities",
+    forCurators("Add a candidate city", { body: candidateInput, response: answer({ city }, 201) }),
+    async ({ body }, reply) => {
+      const created = await atlas.show(createCandidate(db, body));
+      reply.code(201);
+      return { city: created };
+    },
+  );
+
+  app.patch(
+    "/curator/cities/:id",
+    forCurators("Edit a candidate city", {
+      params: byId,
+      body: candidateInput.partial(),
+      response: answer({ city }),
+    }),
+    async ({ params, body }) => ({ city: await atlas.show(updateCandidate(db, params.id, body)) }),
+  );
+
+  app.delete(
+    "/curator/cities/:id",
+    forCurators("Remove a candidate city and free its votes", { params: byId, response: nothing }),
+    async ({ params }, reply) => {
+      await atlas.show(removeCandidate(db, params.id));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,59 @@
+import { FEEDBACK_PER_DAY } from "#domain/limits.js";
+import { asUser } from "../accounts/asUser.js";
+import { requireRoomToday } from "../accounts/dailyLimit.js";
+import { randomId } from "../db/ids.js";
+import { readPage, withIsoCreatedAt } from "../http/paging.js";
+import { Refusal, notFound } from "../refusal.js";
+import { readVenueRow } from "../venues/queries.js";
+
+const DAILY_LIMIT = { table: "feedback", limit: FEEDBACK_PER_DAY, code: "too_many_requests" };
+
+export function storeFeedback(db, userId, { category, text, venueId = null }, now) {
+  return asUser(db, userId, async (trx) => {
+    if (venueId) await readVenueRow(trx, venueId);
+    await requireRoomToday(trx, DAILY_LIMIT, userId, now);
+    const id = randomId();
+    await trx
+      .insertInto("feedback")
+      .values({ id, userId, category, text, venueId, status: "open", createdAt: now })
+      .execute();
+    return readOne(trx, id);
+  });
+}
+
+/** A page of one user's feedback or, with no `userId`, of everyone's. */
+export async function readFeedbackPage(db, { userId, cursor }) {
+  const query = userId ? selectFeedback(db).where("userId", "=", userId) : selectFeedback(db);
+  const { items, nextCursor } = await readPage(query, "feedback", cursor);
+  return { feedback: items, nextCursor };
+}
+
+export async function setFeedbackStatus(db, id, status) {
+  await db.updateTable("feedback").set({ status }).where("id", "=", id).execute();
+  return readOne(db, id);
+}
+
+export async function deleteOpenFeedback(db, userId, id) {
+  const own = (query) => query.where("id", "=", id).where("userId", "=", userId);
+  const deleted = await own(db.deleteFrom("feedback"))
+    .where("status", "=", "open")
+    .returning("id")
+    .executeTakeFirst();
+  if (deleted) return;
+  await own(db.selectFrom("feedback")).select("id").executeTakeFirstOrThrow(notFound);
+  throw new Refusal("feedback_not_open");
+}
+
+async function readOne(db, id) {
+  return withIsoCreatedAt(
+    await selectFeedback(db).where("feedback.id", "=", id).executeTakeFirstOrThrow(notFound),
+  );
+}
+
+function selectFeedback(db) {
+  return db
+    .selectFrom("feedback")
+    .leftJoin("venues", "venues.id", "feedback.venueId")
+    .selectAll("feedback")
+    .select("venues.name as venueName");
+}

@@ -1,0 +1,55 @@
+import { z } from "zod";
+import { feedbackInput } from "#domain/inputs.js";
+import { forCurators, forMembers } from "../http/access.js";
+import { nextCursor, pageQuery } from "../http/paging.js";
+import { answer, byId, feedback, nothing } from "../http/records.js";
+import {
+  deleteOpenFeedback,
+  readFeedbackPage,
+  setFeedbackStatus,
+  storeFeedback,
+} from "./queries.js";
+
+const paged = {
+  querystring: pageQuery,
+  response: answer({ feedback: z.array(feedback), nextCursor }),
+};
+
+export function feedbackRoutes(app, { db, clock }) {
+  app.post(
+    "/feedback",
+    forMembers("Send feedback", { body: feedbackInput, response: answer({ feedback }, 201) }),
+    async ({ user, body }, reply) => {
+      const stored = await storeFeedback(db, user.id, body, clock.now());
+      reply.code(201);
+      return { feedback: stored };
+    },
+  );
+
+  app.get("/feedback", forMembers("List the caller's feedback", paged), ({ user, query }) =>
+    readFeedbackPage(db, { userId: user.id, cursor: query.cursor }),
+  );
+
+  app.delete(
+    "/feedback/:id",
+    forMembers("Delete the caller's open feedback", { params: byId, response: nothing }),
+    async ({ user, params }, reply) => {
+      await deleteOpenFeedback(db, user.id, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get("/curator/feedback", forCurators("List everyone's feedback", paged), ({ query }) =>
+    readFeedbackPage(db, { cursor: query.cursor }),
+  );
+
+  app.patch(
+    "/curator/feedback/:id",
+    forCurators("Change a feedback's status", {
+      params: byId,
+      body: feedback.pick({ status: true }),
+      response: answer({ feedback }),
+    }),
+    async ({ params, body }) => ({ feedback: await setFeedbackStatus(db, params.id, body.status) }),
+  );
+}

@@ -1,0 +1,42 @@
+import { userOfToken } from "../accounts/sessions.js";
+import { Refusal } from "../refusal.js";
+import { refusal } from "./records.js";
+
+const ACCESS_LEVELS = ["guest", "member", "curator"];
+
+/** Makes every route say who may call it, in `config.access`, and enforces that before parsing. */
+export function guardRoutes(app, { db, clock }) {
+  app.decorateRequest("user", null);
+  app.decorateRequest("token", null);
+
+  async function identify(request) {
+    request.token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+    request.user = request.token && (await userOfToken(db, request.token, clock.now()));
+    if (!request.user) throw new Refusal("sign_in_required");
+    if (request.routeOptions.config.access === "curator" && request.user.role !== "curator") {
+      throw new Refusal("curator_only");
+    }
+  }
+
+  app.addHook("onRoute", (route) => {
+    const access = route.config?.access;
+    if (!ACCESS_LEVELS.includes(access))
+      throw new Error(`${route.url} does not say who may call it`);
+    route.schema = {
+      ...route.schema,
+      response: { ...route.schema?.response, "4xx": refusal, "5xx": refusal },
+    };
+    if (access === "guest") return;
+    route.onRequest = identify;
+    route.schema.security = [{ session: [] }];
+  });
+}
+
+const optionsFor = (access) => (summary, schema) => ({
+  config: { access },
+  schema: { summary, ...schema },
+});
+
+export const forGuests = optionsFor("guest");
+export const forMembers = optionsFor("member");
+export const forCurators = optionsFor("curator");

@@ -1,0 +1,37 @@
+import { isDatabaseUnavailable } from "../db/unavailable.js";
+import { Refusal } from "../refusal.js";
+
+export function answerError(error, request, reply) {
+  const refusal = refusalFor(error);
+  if (refusal.statusCode >= 500) {
+    request.log.error({ route: request.routeOptions?.url, ...loggable(error) }, refusal.body.code);
+  }
+  reply.header("access-control-allow-origin", "*").code(refusal.statusCode).send(refusal.body);
+}
+
+/** An error's kind and place. Its message is left out: drivers quote the values of a query. */
+export function loggable({ name, code, stack = "" }) {
+  const frames = stack.split("\n").filter((line) => /^\s+at /.test(line));
+  return { error: name, code, at: frames.slice(0, 5).map((frame) => frame.trim()) };
+}
+
+function refusalFor(error) {
+  if (error instanceof Refusal) return error;
+  if (error.validation) return new Refusal("invalid_input", { fields: fieldMessages(error) });
+  if (error.statusCode === 413) return new Refusal("too_large");
+  if (error.statusCode === 403 || error.statusCode === 404) return new Refusal("not_found");
+  if (error.statusCode < 500) {
+    return new Refusal("invalid_input", {
+      fields: { request: "Send a well-formed URL and a JSON body" },
+    });
+  }
+  return new Refusal(isDatabaseUnavailable(error) ? "database_unavailable" : "server_error");
+}
+
+function fieldMessages({ validation, validationContext }) {
+  const fields = {};
+  for (const { instancePath, message } of validation) {
+    fields[instancePath.split("/")[1] || validationContext] ??= message;
+  }
+  return fields;
+}

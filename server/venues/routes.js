@@ -1,0 +1,66 @@
+import { z } from "zod";
+import { geocodeInput, instant, point, venueInput } from "#domain/inputs.js";
+import { createGeocoder } from "../geocoder/geocoder.js";
+import { forCurators } from "../http/access.js";
+import { buildDocument, sendDocument } from "../http/document.js";
+import { answer, byId, inCity, venue, venueStatus } from "../http/records.js";
+import { createVenue, editVenue, readVenues } from "./queries.js";
+
+const venueChanges = venueInput
+  .omit({ cityId: true })
+  .extend({ status: venueStatus })
+  .partial()
+  .extend({ updatedAt: instant });
+
+const geocoded = answer({
+  addressesLoaded: z.boolean(),
+  candidates: z.array(point.extend({ address: z.string() })),
+});
+
+export function venueRoutes(app, { db, clock, atlas }) {
+  const geocoder = createGeocoder(db);
+
+  app.get(
+    "/curator/venues",
+    forCurators("List a city's venues, archived ones included", {
+      querystring: inCity,
+      response: answer({ venues: z.array(venue) }),
+    }),
+    async (request, reply) => {
+      const venues = await readVenues(db, atlas.mapOf(request.query.cityId).city.id);
+      sendDocument(
+        request,
+        reply,
+        await buildDocument(JSON.stringify({ venues }), "private, no-cache"),
+      );
+    },
+  );
+
+  app.post(
+    "/curator/venues",
+    forCurators("Create a venue", { body: venueInput, response: answer({ venue }, 201) }),
+    async ({ body }, reply) => {
+      const created = await atlas.show(createVenue(db, body, clock.now()));
+      reply.code(201);
+      return { venue: created };
+    },
+  );
+
+  app.patch(
+    "/curator/venues/:id",
+    forCurators("Edit, archive or restore a venue", {
+      params: byId,
+      body: venueChanges,
+      response: answer({ venue }),
+    }),
+    async ({ params, body }) => ({
+      venue: await atlas.show(editVenue(db, params.id, body, clock.now())),
+    }),
+  );
+
+  app.post(
+    "/curator/geocode",
+    forCurators("Find an address", { body: geocodeInput, response: geocoded }),
+    async ({ body }) => geocoder.geocode(atlas.mapOf(body.cityId).city, body.address),
+  );
+}

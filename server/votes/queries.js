@@ -1,0 +1,48 @@
+import { PROPOSALS_PER_DAY } from "#domain/limits.js";
+import { requireRoomToday } from "../accounts/dailyLimit.js";
+import { changeCandidate } from "../cities/queries.js";
+import { randomId } from "../db/ids.js";
+
+const DAILY_LIMIT = { table: "proposals", limit: PROPOSALS_PER_DAY, code: "daily_proposal_limit" };
+
+export async function readVote(db, userId) {
+  const vote = await db
+    .selectFrom("votes")
+    .select("cityId")
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  return vote?.cityId ?? null;
+}
+
+/** Puts the user's one vote on a candidate, or withdraws it when `cityId` is null. */
+export async function moveVote(trx, userId, cityId, now) {
+  const involved = [await readVote(trx, userId), cityId].filter(Boolean);
+  // Locked in one order, or two people swapping votes would wait for each other.
+  for (const id of involved.sort()) await addVotes(trx, id, 0);
+
+  const withdrawn = await trx
+    .deleteFrom("votes")
+    .where("userId", "=", userId)
+    .returning("cityId")
+    .executeTakeFirst();
+  if (withdrawn) await addVotes(trx, withdrawn.cityId, -1);
+  if (!cityId) return;
+  await changeCandidate(trx, cityId, {});
+  await addVotes(trx, cityId, 1);
+  await trx.insertInto("votes").values({ userId, cityId, createdAt: now }).execute();
+}
+
+export async function storeProposal(trx, userId, text, now) {
+  await requireRoomToday(trx, DAILY_LIMIT, userId, now);
+  const proposal = { id: randomId(), userId, text, createdAt: now };
+  await trx.insertInto("proposals").values(proposal).execute();
+  return proposal;
+}
+
+function addVotes(trx, cityId, count) {
+  return trx
+    .updateTable("cities")
+    .set((column) => ({ voteCount: column("voteCount", "+", count) }))
+    .where("id", "=", cityId)
+    .execute();
+}
