@@ -43,6 +43,7 @@ export const email = z
   .string()
   .trim()
   .toLowerCase()
+  .normalize()
   .max(254)
   .regex(z.regexes.unicodeEmail, "Not an e-mail address")
   .refine((value) => !UNSTORABLE.test(value), "Not an e-mail address");

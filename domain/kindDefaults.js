@@ -1,3 +1,5 @@
+import { WEEK_SLOTS } from "./time.js";
+
 // Estimates of a typical night. Hours run from 6 to 29, since a night changes at 06:00.
 export const NIGHT_STARTS_AT = 6;
 
@@ -52,7 +54,7 @@ export const typicalScore = (kind, slot) => TYPICAL_WEEKS[kind][slot];
 
 /** The weekday of the night that a slot belongs to, and its hour on that night's 6 to 29 scale. */
 export function nightOf(slot) {
-  const sinceFirstNight = (slot - NIGHT_STARTS_AT + 168) % 168;
+  const sinceFirstNight = (slot - NIGHT_STARTS_AT + WEEK_SLOTS) % WEEK_SLOTS;
   return {
     night: Math.floor(sinceFirstNight / 24),
     hour: (sinceFirstNight % 24) + NIGHT_STARTS_AT,
@@ -62,7 +64,7 @@ export function nightOf(slot) {
 const TYPICAL_WEEKS = Object.fromEntries(
   Object.entries(KIND_DEFAULTS).map(([kind, { midweek, weekend }]) => [
     kind,
-    Array.from({ length: 168 }, (_, slot) => {
+    Array.from({ length: WEEK_SLOTS }, (_, slot) => {
       const { night, hour } = nightOf(slot);
       return Math.round(
         blend(readCurve(midweek, hour), readCurve(weekend, hour), WEEKEND_LEAN[night]),

@@ -6,6 +6,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAY_MINUTES = 24 * 60;
 export const WEEK_MINUTES = 7 * DAY_MINUTES;
+export const WEEK_SLOTS = 7 * 24;
 export const WHEEL_STEPS = 13;
 
 // 1 January 1970 was a Thursday, and weeks start on Sunday.

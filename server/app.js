@@ -13,7 +13,7 @@ import { favouriteRoutes } from "./favourites/routes.js";
 import { feedbackRoutes } from "./feedback/routes.js";
 import { healthRoutes } from "./http/health.js";
 import { guardRoutes } from "./http/access.js";
-import { answerError } from "./http/errors.js";
+import { answerError, answerUnreadable } from "./http/errors.js";
 import { previewRoutes } from "./http/preview.js";
 import { liveRoutes } from "./live/routes.js";
 import { notFound } from "./refusal.js";
@@ -47,6 +47,7 @@ export async function buildApp({ db, clock, settings, demo = null, logger = fals
     requestTimeout: 30_000,
     trustProxy: settings.trustProxy,
     frameworkErrors: answerError,
+    clientErrorHandler: answerUnreadable,
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -79,6 +80,7 @@ export async function buildApp({ db, clock, settings, demo = null, logger = fals
     await scope.register(cors, {
       methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
       strictPreflight: false,
+      maxAge: 7200,
     });
     scope.addHook("onRequest", async (_request, reply) => {
       reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });

@@ -4,6 +4,18 @@ import { z } from "zod";
 const unsetIfEmpty = (schema) =>
   z.preprocess((value) => (value === "" ? undefined : value), schema);
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const trustedProxies = z.union(
+  [
+    z.stringbool(),
+    z
+      .string()
+      .transform((list) => list.split(/\s*,\s*/))
+      .pipe(z.array(proxyAddress)),
+  ],
+  "use true, false, or addresses and ranges separated by commas",
+);
+
 const environment = z.object({
   PORT: unsetIfEmpty(z.coerce.number().int().min(0).max(65535).default(4000)),
   HOST: unsetIfEmpty(z.string().default("127.0.0.1")),
@@ -15,7 +27,7 @@ const environment = z.object({
       .optional(),
   ),
   AUTH_ATTEMPTS_PER_MINUTE: unsetIfEmpty(z.coerce.number().int().min(1).default(30)),
-  TRUST_PROXY: unsetIfEmpty(z.union([z.stringbool(), z.string()]).default(false)),
+  TRUST_PROXY: unsetIfEmpty(trustedProxies.default(false)),
 });
 
 export function readSettings(variables) {

@@ -14,7 +14,8 @@ const parseWith = (schema, hint) => (value) => {
 const centre = z
   .string()
   .regex(/^\s*-?[\d.]+\s*,\s*-?[\d.]+\s*$/)
-  .transform((text) => ({ lat: parseFloat(text), lon: Number(text.split(",")[1]) }))
+  .transform((text) => text.split(",").map(Number))
+  .transform(([lat, lon]) => ({ lat, lon }))
   .pipe(point);
 
 const roleCommand = (name, role, description) =>

@@ -1,15 +1,18 @@
-import { mkdirSync } from "node:fs";
-import path from "node:path";
-import Sqlite from "better-sqlite3";
-import { Kysely, PostgresDialect, SqliteDialect } from "kysely";
+import { Kysely } from "kysely";
 import pg from "pg";
 import { migrate } from "./migrate.js";
+import { postgresDialect } from "./postgres.js";
+import { MEMORY_FILE, sqliteDialect } from "./sqlite.js";
 
-export const IN_MEMORY = { file: ":memory:" };
+export const IN_MEMORY = { file: MEMORY_FILE };
 
-/** Opens `{ file }` as SQLite or `{ url }` as PostgreSQL, migrated to this release. */
+/**
+ * Opens `{ file }` as SQLite or `{ url }` as PostgreSQL, migrated to this release. An optional
+ * `patienceMs` says how long a locked or silent database is waited for.
+ */
 export async function openDatabase(location) {
-  const db = new Kysely({ dialect: location.url ? postgres(location.url) : sqlite(location.file) });
+  const dialect = location.url ? postgresDialect(location) : sqliteDialect(location);
+  const db = new Kysely({ dialect });
   try {
     await migrate(db);
   } catch (error) {
@@ -24,30 +27,4 @@ export function describeDatabase({ file, url }) {
   if (file) return `SQLite at ${file}`;
   const { host, port, database } = new pg.Client(url);
   return `PostgreSQL at ${host}:${port}/${database}`;
-}
-
-function sqlite(file) {
-  if (file !== IN_MEMORY.file) mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const database = new Sqlite(file);
-  database.pragma("journal_mode = WAL");
-  // WAL alone lowers this to NORMAL, which can lose acknowledged writes in a power cut.
-  database.pragma("synchronous = FULL");
-  database.pragma("secure_delete = FAST");
-  return new SqliteDialect({ database });
-}
-
-function postgres(connectionString) {
-  const types = new pg.TypeOverrides();
-  // Instants and counts are 64-bit, which pg would return as strings.
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    connectionTimeoutMillis: 3000,
-    query_timeout: 30_000,
-  });
-  // A lost connection fails the query that meets it. Unheard, its event would end the process.
-  const ignore = () => {};
-  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
-  return new PostgresDialect({ pool });
 }

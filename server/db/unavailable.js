@@ -1,11 +1,11 @@
 const SQLITE_CODES = /^SQLITE_(BUSY|LOCKED|IOERR|FULL|CANTOPEN|READONLY)/;
-// Connection faults, exhausted resources, shutdown, a read-only standby and a dropped database.
-const POSTGRES_CODES = /^(08|53|57P|25006|3D000)/;
+// Connection faults, deadlocks, exhausted resources, shutdown, a standby, a transaction that
+// stood idle too long and a dropped database.
+const POSTGRES_CODES = /^(08|40|53|57|25006|25P03|3D000)/;
 const NETWORK_CODES =
   /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|ENOENT)/;
 // pg gives these no code.
-const POSTGRES_MESSAGES =
-  /^(Connection terminated|Query read timeout|timeout exceeded|Client (has|was))/;
+const POSTGRES_MESSAGES = /^(Connection terminated|timeout exceeded|Client (has|was))/;
 
 /** Whether an error means that the database cannot be used just now, rather than a bug. */
 export function isDatabaseUnavailable({ code, message }) {

@@ -30,6 +30,7 @@ export function favouriteRoutes(app, { db, clock, atlas }) {
         .selectAll("venues")
         .where("userId", "=", user.id)
         .orderBy("favourites.createdAt", "desc")
+        .orderBy("venues.number", "desc")
         .execute();
       return { favourites: await Promise.all(rows.map(venueOfRow).map(withScore)) };
     },
@@ -65,8 +66,8 @@ export function favouriteRoutes(app, { db, clock, atlas }) {
   );
 
   async function withScore(venue) {
+    if (venue.status === "archived") return { venue, ...ARCHIVED };
     const map = await atlas.mapWith(venue);
-    if (!map?.has(venue.id)) return { venue, ...ARCHIVED };
     const open = map.isOpenNow(venue.id);
     const { score, source, reportCount } = map.scoreOf(venue.id);
     return { venue, score: open ? score : 0, source, reportCount, open };

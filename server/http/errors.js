@@ -1,3 +1,4 @@
+import { STATUS_CODES } from "node:http";
 import { isDatabaseUnavailable } from "../db/unavailable.js";
 import { Refusal } from "../refusal.js";
 
@@ -9,9 +10,21 @@ export function answerError(error, request, reply) {
   reply.header("access-control-allow-origin", "*").code(refusal.statusCode).send(refusal.body);
 }
 
+/** Answers a request that Node's parser gave up on, which no route ever sees. */
+export function answerUnreadable(error, socket) {
+  const refusal = error.code === "HPE_HEADER_OVERFLOW" ? new Refusal("too_large") : malformed();
+  const status = `${refusal.statusCode} ${STATUS_CODES[refusal.statusCode]}`;
+  const head = `HTTP/1.1 ${status}\r\ncontent-type: application/json\r\nconnection: close`;
+  if (socket.writable) socket.write(`${head}\r\n\r\n${JSON.stringify(refusal.body)}`);
+  socket.destroy();
+}
+
 /** An error's kind and place. Its message is left out: drivers quote the values of a query. */
-export function loggable({ name, code, stack = "" }) {
-  const frames = stack.split("\n").filter((line) => /^\s+at /.test(line));
+export function loggable({ name, code, message, stack = "" }) {
+  const frames = stack
+    .replace(message, "")
+    .split("\n")
+    .filter((line) => /^\s+at /.test(line));
   return { error: name, code, at: frames.slice(0, 5).map((frame) => frame.trim()) };
 }
 
@@ -20,12 +33,14 @@ function refusalFor(error) {
   if (error.validation) return new Refusal("invalid_input", { fields: fieldMessages(error) });
   if (error.statusCode === 413) return new Refusal("too_large");
   if (error.statusCode === 403 || error.statusCode === 404) return new Refusal("not_found");
-  if (error.statusCode < 500) {
-    return new Refusal("invalid_input", {
-      fields: { request: "Send a well-formed URL and a JSON body" },
-    });
-  }
+  if (error.statusCode < 500) return malformed();
   return new Refusal(isDatabaseUnavailable(error) ? "database_unavailable" : "server_error");
+}
+
+function malformed() {
+  return new Refusal("invalid_input", {
+    fields: { request: "Send a well-formed URL and a JSON body" },
+  });
 }
 
 function fieldMessages({ validation, validationContext }) {

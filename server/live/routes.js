@@ -7,6 +7,7 @@ import { Room } from "./room.js";
 const LARGEST_FRAME_BYTES = 1024;
 // Clients have nothing to say; a few frames are let pass for libraries that send keep-alives.
 const FRAMES_PER_HEARTBEAT = 20;
+const UPGRADE_WITHIN_MS = 1000;
 const GOING_AWAY = 1001;
 
 export async function liveRoutes(app, { atlas }) {
@@ -22,6 +23,12 @@ export async function liveRoutes(app, { atlas }) {
       this.websocketServer.close();
     },
   });
+
+  // Node no longer watches a connection that asked for an upgrade, so one that some other route
+  // answers would stay open for ever. Becoming a WebSocket clears this timeout.
+  app.server.prependListener("upgrade", (_request, socket) =>
+    socket.setTimeout(UPGRADE_WITHIN_MS, () => socket.destroy()),
+  );
 
   app.route({
     method: "GET",

@@ -8,19 +8,18 @@ import { Refusal, notFound } from "../refusal.js";
 /** Checks the limits and stores a report, in one transaction. Returns the venue. */
 export function storeReport(db, clock, userId, { venueId, level, lat, lon }) {
   return asUser(db, userId, async (trx) => {
-    const venue = await trx
-      .selectFrom("venues")
-      .select(["id", "cityId", "status", "lat", "lon"])
-      .where("id", "=", venueId)
-      .executeTakeFirstOrThrow(notFound);
+    const thisVenue = trx.selectFrom("venues").where("id", "=", venueId);
     // The city's lock makes reports commit in number order, so a follower never skips one.
     const { lastReportNumber: number } = await trx
       .updateTable("cities")
       .set((column) => ({ lastReportNumber: column("lastReportNumber", "+", 1) }))
-      .where("id", "=", venue.cityId)
+      .where("id", "=", thisVenue.select("cityId"))
       .returning("lastReportNumber")
+      .executeTakeFirstOrThrow(notFound);
+    // Read under that lock, so that no report lands on a venue just archived or an hour just sampled.
+    const venue = await thisVenue
+      .select(["id", "cityId", "status", "lat", "lon"])
       .executeTakeFirstOrThrow();
-    // Read under that lock, so that no report lands in an hour that history has already sampled.
     const now = clock.now();
 
     const earlier = await trx

@@ -1,7 +1,6 @@
 import { reportInput } from "#domain/inputs.js";
 import { forMembers } from "../http/access.js";
 import { venueScore } from "../http/records.js";
-import { Refusal } from "../refusal.js";
 import { storeReport } from "./queries.js";
 
 export function reportRoutes(app, { db, clock, atlas }) {
@@ -14,8 +13,8 @@ export function reportRoutes(app, { db, clock, atlas }) {
     async ({ user, body }, reply) => {
       const venue = await storeReport(db, clock, user.id, body);
       const map = await atlas.mapWith(venue);
-      await map?.followReports();
-      if (!map?.has(venue.id)) throw new Refusal("venue_archived");
+      // The report stands even if the database now goes away; the next poll will show it.
+      await map.followReports().catch(() => {});
       reply.code(201);
       return map.scoreOf(venue.id);
     },

@@ -45,14 +45,13 @@ export class Atlas {
     return map;
   }
 
-  /** The map that holds a stored venue, or null if the venue is archived. */
-  async mapWith({ id, cityId, status }) {
-    if (status === "archived") return null;
+  /** The map of a stored venue's city, once that map knows of the venue. */
+  async mapWith({ id, cityId }) {
     // Another process may have added it a moment ago.
-    if (!this.#maps.get(cityId)?.has(id)) await this.sync();
+    if (!this.#maps.get(cityId)?.knows(id)) await this.sync();
     const map = this.mapOf(cityId);
     map.keepTime();
-    return map.has(id) ? map : null;
+    return map;
   }
 
   /** Resolves once everything stored before the call shows. Callers share the next pass. */
@@ -92,16 +91,16 @@ export class Atlas {
       await this.#db.selectFrom("installation").selectAll().executeTakeFirstOrThrow()
     ).databaseId;
     const rows = await readCityRows(this.#db);
-    this.cities = rows.map(cityOfRow);
     for (const row of rows.filter(({ status }) => status === "live")) {
       const city = cityOfRow(row);
       const sampledUntil = await sampleEndedHours(this.#db, city, row.sampledUntil, now);
       const map =
         this.#maps.get(city.id) ?? new CityMap({ db: this.#db, clock: this.#clock, city });
       await map.follow({ ...row, sampledUntil });
-      map.keepTime();
       this.#maps.set(city.id, map);
     }
+    // Last, so that a city is never listed as live before its map answers.
+    this.cities = rows.map(cityOfRow);
     if (now >= this.#housekeepingAt) {
       await keepHouse(this.#db, now);
       this.#housekeepingAt = now + HOUSEKEEPING_EVERY_MS;

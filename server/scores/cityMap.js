@@ -1,8 +1,16 @@
 import { EventEmitter } from "node:events";
-import { HOUR_MS, MINUTE_MS, WHEEL_STEPS, hourStartOf, slotOf, toIso } from "#domain/time.js";
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  WEEK_SLOTS,
+  WHEEL_STEPS,
+  hourStartOf,
+  slotOf,
+  toIso,
+} from "#domain/time.js";
 import { buildDocument } from "../http/document.js";
 import { groupByVenue, readReportsAfter } from "../reports/queries.js";
-import { readVenues } from "../venues/queries.js";
+import { VenueListing } from "../venues/listing.js";
 import { Forecaster } from "./forecaster.js";
 import { recentSlots } from "./history.js";
 import { LiveBoard } from "./liveBoard.js";
@@ -11,7 +19,6 @@ const RECOMPUTE_EVERY_MS = 5 * MINUTE_MS;
 const REBUILD_AT_MOST_EVERY_MS = 1000;
 // Read ahead, so that a new hour needs nothing from the database.
 const SPARE_HOURS = 2;
-const LATER_DOCUMENTS_KEPT = 4;
 
 /** One city's map in memory. It follows the database, and emits "event" for the city's sockets. */
 export class CityMap extends EventEmitter {
@@ -20,7 +27,7 @@ export class CityMap extends EventEmitter {
   #forecaster;
   #board = new LiveBoard();
   #seen = {};
-  #queue = Promise.resolve();
+  #readingReports = Promise.resolve();
   #hourStart;
   #computedAt;
   #recomputeAt = 0;
@@ -32,31 +39,35 @@ export class CityMap extends EventEmitter {
     super();
     this.#db = db;
     this.#clock = clock;
+    this.#forecaster = new Forecaster(city);
     this.city = city;
+    this.listing = new VenueListing(city.id);
   }
 
   /** Reads whatever the counters in the city's row say has changed, whoever changed it. */
-  follow({ venuesVersion, sampledUntil, lastReportNumber }) {
-    return this.#inTurn(async () => {
-      const slots = this.#slotsFrom(this.#clock.now(), WHEEL_STEPS + SPARE_HOURS);
-      const stale =
-        venuesVersion === this.#seen.venuesVersion
-          ? await this.#readHistory(slots, sampledUntil)
-          : await this.#readVenues(slots);
-      Object.assign(this.#seen, { venuesVersion, sampledUntil });
-      if (stale) {
-        this.#recompute({ forecastsChanged: true });
-        this.emit("event", { type: "venues.changed" });
-      }
-      if (lastReportNumber !== this.#seen.lastReportNumber) {
-        await this.#readReports();
-        this.#seen.lastReportNumber = Math.max(lastReportNumber, this.#seen.lastReportNumber ?? 0);
-      }
-    });
+  async follow({ venuesVersion, sampledUntil, lastReportNumber }) {
+    const edited = venuesVersion !== this.#seen.venuesVersion;
+    if (edited) {
+      await this.listing.refresh(this.#db, (page) => this.#forecaster.putVenues(this.#db, page));
+    }
+    const wheelChanged = await this.#readHistory(sampledUntil);
+    Object.assign(this.#seen, { venuesVersion, sampledUntil });
+    if (edited || wheelChanged) {
+      this.#recompute({ forecastsChanged: true });
+      this.emit("event", { type: "venues.changed" });
+    }
+    if (lastReportNumber !== this.#seen.lastReportNumber) {
+      await this.followReports();
+      this.#seen.lastReportNumber = Math.max(lastReportNumber, this.#seen.lastReportNumber ?? 0);
+    }
+    this.keepTime();
   }
 
+  /** Reads take turns, so that an older answer never replaces a newer one. */
   followReports() {
-    return this.#inTurn(() => this.#readReports());
+    const read = this.#readingReports.then(() => this.#readReports());
+    this.#readingReports = read.catch(() => {});
+    return read;
   }
 
   /** Recomputes if it is due. It needs no database, so scores keep ageing through an outage. */
@@ -64,17 +75,21 @@ export class CityMap extends EventEmitter {
     if (this.#clock.now() >= this.#recomputeAt) this.#recompute({ forecastsChanged: false });
   }
 
+  knows(venueId) {
+    return this.#forecaster.knows(venueId);
+  }
+
+  /** Whether a venue is on the map, which an archived one is not. */
   has(venueId) {
-    return this.#forecaster.has(venueId);
+    return this.#forecaster.isActive(venueId);
   }
 
   scoreOf(venueId) {
     const live = this.#board.get(venueId);
-    const forecast = this.#forecaster.forecastAt(venueId, this.#computedAt);
     return {
       venueId,
       hourStart: toIso(this.#hourStart),
-      score: live?.score ?? forecast.score,
+      score: live?.score ?? this.#forecaster.forecastAt(venueId, this.#hourStart).score,
       source: live ? "live" : "forecast",
       reportCount: live?.reportCount ?? 0,
     };
@@ -91,24 +106,17 @@ export class CityMap extends EventEmitter {
     return { type: "live.snapshot", hourStart: toIso(this.#hourStart), live: this.#board.toJSON() };
   }
 
+  /** The /scores answer from an hour's start; any hour up to the present one means the present. */
   scoresDocument(from) {
     this.keepTime();
-    if (from >= this.#hourStart + HOUR_MS)
-      return this.#laterDocument(hourStartOf(from, this.city.timezone));
-    const now = this.#clock.now();
-    if (
-      !this.#present ||
-      (this.#present.outdated && now >= this.#present.builtAt + REBUILD_AT_MOST_EVERY_MS)
-    ) {
-      this.#present = { builtAt: now, document: this.#buildScores(this.#wheelJson, this.#board) };
+    if (from > this.#hourStart) return this.#laterDocument(from);
+    if (!this.#present || (this.#present.outdated && performance.now() > this.#present.keptUntil)) {
+      this.#present = {
+        keptUntil: performance.now() + REBUILD_AT_MOST_EVERY_MS,
+        document: this.#buildScores(this.#wheelJson, this.#board),
+      };
     }
     return this.#present.document;
-  }
-
-  #inTurn(work) {
-    const result = this.#queue.then(work);
-    this.#queue = result.catch(() => {});
-    return result;
   }
 
   #slotsFrom(instant, count) {
@@ -119,42 +127,27 @@ export class CityMap extends EventEmitter {
     ];
   }
 
-  async #readVenues(slots) {
-    const venues = (await readVenues(this.#db, this.city.id)).filter(
-      (venue) => venue.status === "active",
-    );
-    const forecaster = new Forecaster(this.city, venues);
-    await forecaster.loadSlots(this.#db, slots);
-    this.venuesDocument = await buildDocument(JSON.stringify({ venues }));
-    this.#forecaster = forecaster;
-    return true;
-  }
-
   // Says whether the wheel rests on anything that it read, as it does after an outage.
-  async #readHistory(slots, sampledUntil) {
-    const hoursSampled = Math.min(169, (sampledUntil - this.#seen.sampledUntil) / HOUR_MS);
-    const sampled = hoursSampled > 0 ? this.#slotsFrom(this.#seen.sampledUntil, hoursSampled) : [];
+  async #readHistory(sampledUntil) {
+    const since = this.#seen.sampledUntil;
+    const hours = Math.min(WEEK_SLOTS + 1, (sampledUntil - since) / HOUR_MS);
+    const sampled = hours > 0 ? this.#slotsFrom(since, hours) : [];
     await this.#forecaster.reloadSlots(this.#db, sampled);
+    if (sampled.length > 0) this.#laterDocuments.clear();
+    const slots = this.#slotsFrom(this.#clock.now(), WHEEL_STEPS + SPARE_HOURS);
     const read = [...sampled, ...(await this.#forecaster.loadSlots(this.#db, slots))];
     return slots.slice(0, WHEEL_STEPS).some((slot) => read.includes(slot));
   }
 
   async #readReports() {
-    const reports = await readReportsAfter(
-      this.#db,
-      this.city.id,
-      this.#seen.lastReportNumber,
-      this.#clock.now(),
-    );
+    const after = this.#seen.lastReportNumber;
+    const reports = await readReportsAfter(this.#db, this.city.id, after, this.#clock.now());
     if (reports.length === 0) return;
     this.#seen.lastReportNumber = reports.reduce((last, { number }) => Math.max(last, number), 0);
     this.keepTime();
     this.#computedAt = this.#clock.now();
-    const changed = this.#board.takeReports(
-      groupByVenue(reports),
-      this.#forecaster,
-      this.#computedAt,
-    );
+    const byVenue = groupByVenue(reports);
+    const changed = this.#board.takeReports(byVenue, this.#forecaster, this.#computedAt);
     if (changed.length > 0 && this.#present) this.#present.outdated = true;
     this.#announce(changed);
   }
@@ -163,33 +156,34 @@ export class CityMap extends EventEmitter {
     const now = this.#clock.now();
     const hourStart = hourStartOf(now, this.city.timezone);
     const newHour = hourStart !== this.#hourStart;
-    if (newHour || forecastsChanged) this.#wheelJson = this.#forecaster.serialiseWheel(hourStart);
+    if (newHour || forecastsChanged) {
+      this.#wheelJson = this.#forecaster.serialiseWheel(hourStart);
+      this.#laterDocuments.clear();
+    }
     this.#hourStart = hourStart;
     this.#computedAt = now;
     this.#recomputeAt = now - (now % RECOMPUTE_EVERY_MS) + RECOMPUTE_EVERY_MS;
     this.#present = null;
-    this.#laterDocuments.clear();
     const changed = this.#board.rescoreAll(this.#forecaster, now);
-    if (newHour || !changed.every((venueId) => this.has(venueId)))
-      this.emit("event", this.liveSnapshot());
-    else this.#announce(changed);
+    const listed = changed.filter((venueId) => this.has(venueId));
+    if (newHour || listed.length < changed.length) this.emit("event", this.liveSnapshot());
+    this.#announce(listed);
   }
 
   #announce(venueIds) {
-    for (const venueId of venueIds)
+    for (const venueId of venueIds) {
       this.emit("event", { type: "score.updated", ...this.scoreOf(venueId) });
+    }
   }
 
-  async #laterDocument(hourStart) {
-    const forecaster = this.#forecaster;
-    await forecaster.loadSlots(this.#db, this.#slotsFrom(hourStart, WHEEL_STEPS));
-    if (forecaster !== this.#forecaster) return this.#laterDocument(hourStart);
+  // All 168 may be kept, since a smaller cache would let a guest cycle through them at our cost.
+  #laterDocument(hourStart) {
     if (!this.#laterDocuments.has(hourStart)) {
-      if (this.#laterDocuments.size >= LATER_DOCUMENTS_KEPT) this.#laterDocuments.clear();
-      this.#laterDocuments.set(
-        hourStart,
-        this.#buildScores(forecaster.serialiseWheel(hourStart), {}),
-      );
+      const document = this.#forecaster
+        .loadSlots(this.#db, this.#slotsFrom(hourStart, WHEEL_STEPS))
+        .then(() => this.#buildScores(this.#forecaster.serialiseWheel(hourStart), {}));
+      document.catch(() => this.#laterDocuments.delete(hourStart));
+      this.#laterDocuments.set(hourStart, document);
     }
     return this.#laterDocuments.get(hourStart);
   }

@@ -1,51 +1,71 @@
 import { setImmediate as letRequestsRun } from "node:timers/promises";
 import { forecastScore, learnedScore } from "#domain/forecast.js";
 import { isOpenAt, scheduleOf } from "#domain/schedule.js";
-import { slotOf, toIso, weekMinuteOf, wheelHourStarts } from "#domain/time.js";
+import { WEEK_SLOTS, slotOf, toIso, weekMinuteOf, wheelHourStarts } from "#domain/time.js";
+import { inBatches } from "../db/batches.js";
 
 const NOT_LEARNED = -1;
 
-/** Forecasts for one list of a city's venues, from history that it holds as a byte per slot. */
+/** Forecasts for a city's venues, from history that it holds as a byte per venue and slot. */
 export class Forecaster {
   #city;
   #venues = new Map();
-  #learnedBySlot = new Map();
+  #heldSlots = new Set();
 
-  constructor(city, venues) {
+  constructor(city) {
     this.#city = city;
-    venues.forEach((venue, index) => {
-      this.#venues.set(venue.id, { index, kind: venue.kind, schedule: scheduleOf(venue, city) });
-    });
   }
 
-  has(venueId) {
+  /** Adds or replaces venues. Archived ones are kept too, so that a restored one has its history. */
+  async putVenues(db, venues) {
+    const newcomers = new Map();
+    for (const venue of venues) {
+      const entry = this.#venues.get(venue.id) ?? { history: emptyHistory() };
+      if (!this.knows(venue.id)) newcomers.set(venue.id, entry);
+      entry.active = venue.status === "active";
+      entry.kind = venue.kind;
+      entry.schedule = scheduleOf(venue, this.#city);
+    }
+    for (const slot of this.#heldSlots) await this.#readSlot(db, slot, newcomers);
+    for (const [id, entry] of newcomers) this.#venues.set(id, entry);
+    await letRequestsRun();
+  }
+
+  knows(venueId) {
     return this.#venues.has(venueId);
+  }
+
+  isActive(venueId) {
+    return this.#venues.get(venueId)?.active ?? false;
   }
 
   /** Reads the slots that it lacks, and returns those. */
   async loadSlots(db, slots) {
-    const missing = [...new Set(slots)].filter((slot) => !this.#learnedBySlot.has(slot));
-    for (const slot of missing) await this.#readSlot(db, slot);
+    const missing = [...new Set(slots)].filter((slot) => !this.#heldSlots.has(slot));
+    for (const slot of missing) {
+      await this.#readSlot(db, slot, this.#venues);
+      this.#heldSlots.add(slot);
+    }
     return missing;
   }
 
   async reloadSlots(db, slots) {
     for (const slot of new Set(slots)) {
-      if (this.#learnedBySlot.has(slot)) await this.#readSlot(db, slot);
+      if (this.#heldSlots.has(slot)) await this.#readSlot(db, slot, this.#venues);
     }
   }
 
   /** A venue as the live-score rules want it. */
   placeOf(venueId) {
     const venue = this.#venues.get(venueId);
-    const hasLearned = (slot) => this.#learned(venue, slot) !== null;
+    const hasLearned = (slot) => learnedAt(venue, slot) !== null;
     return { schedule: venue.schedule, zone: this.#city.timezone, hasLearned };
   }
 
   forecastAt(venueId, instant) {
     const venue = this.#venues.get(venueId);
     const slot = slotOf(instant, this.#city.timezone);
-    const learned = this.#learned(venue, slot);
+    const learned = learnedAt(venue, slot);
     return {
       score: forecastScore(venue.kind, venue.schedule, slot, learned),
       open: isOpenAt(venue.schedule, weekMinuteOf(instant, this.#city.timezone), learned !== null),
@@ -59,39 +79,41 @@ export class Forecaster {
     const forecasts = {};
     const ownHistory = {};
     for (const [id, venue] of this.#venues) {
+      if (!venue.active) continue;
       let learnedSteps = 0;
       forecasts[id] = slots.map((slot, step) => {
-        const learned = this.#learned(venue, slot);
+        const learned = learnedAt(venue, slot);
         if (learned !== null) learnedSteps |= 1 << step;
         return forecastScore(venue.kind, venue.schedule, slot, learned);
       });
       if (learnedSteps > 0) ownHistory[id] = learnedSteps;
     }
-    return JSON.stringify({ hourStarts: hourStarts.map(toIso), forecasts, ownHistory }).slice(
-      1,
-      -1,
-    );
+    const wheel = { hourStarts: hourStarts.map(toIso), forecasts, ownHistory };
+    return JSON.stringify(wheel).slice(1, -1);
   }
 
-  // A slot that could not be read yet falls back to what is typical, and is labelled so.
-  #learned({ index }, slot) {
-    const score = this.#learnedBySlot.get(slot)?.[index] ?? NOT_LEARNED;
-    return score === NOT_LEARNED ? null : score;
-  }
-
-  async #readSlot(db, slot) {
-    const rows = await db
-      .selectFrom("history")
-      .select(["venueId", "samples"])
-      .where("cityId", "=", this.#city.id)
-      .where("slot", "=", slot)
-      .execute();
-    const learned = new Int8Array(this.#venues.size).fill(NOT_LEARNED);
-    for (const { venueId, samples } of rows) {
-      const venue = this.#venues.get(venueId);
-      if (venue) learned[venue.index] = learnedScore(JSON.parse(samples)) ?? NOT_LEARNED;
+  async #readSlot(db, slot, venues) {
+    for (const ids of inBatches([...venues.keys()])) {
+      const rows = await db
+        .selectFrom("history")
+        .select(["venueId", "samples"])
+        .where("cityId", "=", this.#city.id)
+        .where("slot", "=", slot)
+        .where("venueId", "in", ids)
+        .execute();
+      for (const { venueId, samples } of rows) {
+        venues.get(venueId).history[slot] = learnedScore(JSON.parse(samples)) ?? NOT_LEARNED;
+      }
+      await letRequestsRun();
     }
-    this.#learnedBySlot.set(slot, learned);
-    await letRequestsRun();
   }
+}
+
+function emptyHistory() {
+  return new Int8Array(WEEK_SLOTS).fill(NOT_LEARNED);
+}
+
+// A slot that could not be read yet falls back to what is typical, and is labelled so.
+function learnedAt({ history }, slot) {
+  return history[slot] === NOT_LEARNED ? null : history[slot];
 }

@@ -27,7 +27,7 @@ export class LiveBoard {
   #rescore(venueId, forecaster, now) {
     const reports = this.#reportsByVenue.get(venueId);
     const before = this.#scores.get(venueId);
-    const after = forecaster.has(venueId)
+    const after = forecaster.isActive(venueId)
       ? liveScoreAt(forecaster.placeOf(venueId), reports, now)
       : null;
     if (after) this.#scores.set(venueId, after);

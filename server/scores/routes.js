@@ -26,7 +26,7 @@ export function mapRoutes(app, { atlas, clock }) {
       response: answer({ venues: z.array(venue) }),
     }),
     (request, reply) =>
-      sendDocument(request, reply, atlas.mapOf(request.query.cityId).venuesDocument),
+      sendDocument(request, reply, atlas.mapOf(request.query.cityId).listing.forGoers),
   );
 
   app.get(

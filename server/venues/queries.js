@@ -6,15 +6,8 @@ import { Refusal, notFound } from "../refusal.js";
 import { columnsOf, venueOfRow } from "./rows.js";
 
 /** A city's venues, archived ones included, oldest first. */
-export async function readVenues(db, cityId) {
-  const rows = await db
-    .selectFrom("venues")
-    .selectAll()
-    .where("cityId", "=", cityId)
-    .orderBy("number")
-    .execute();
-  return rows.map(venueOfRow);
-}
+export const selectVenues = (db, cityId) =>
+  db.selectFrom("venues").selectAll().where("cityId", "=", cityId).orderBy("number");
 
 export function readVenueRow(db, id) {
   return db.selectFrom("venues").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);

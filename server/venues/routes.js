@@ -2,9 +2,9 @@ import { z } from "zod";
 import { geocodeInput, instant, point, venueInput } from "#domain/inputs.js";
 import { createGeocoder } from "../geocoder/geocoder.js";
 import { forCurators } from "../http/access.js";
-import { buildDocument, sendDocument } from "../http/document.js";
+import { sendDocument } from "../http/document.js";
 import { answer, byId, inCity, venue, venueStatus } from "../http/records.js";
-import { createVenue, editVenue, readVenues } from "./queries.js";
+import { createVenue, editVenue } from "./queries.js";
 
 const venueChanges = venueInput
   .omit({ cityId: true })
@@ -27,12 +27,9 @@ export function venueRoutes(app, { db, clock, atlas }) {
       response: answer({ venues: z.array(venue) }),
     }),
     async (request, reply) => {
-      const venues = await readVenues(db, atlas.mapOf(request.query.cityId).city.id);
-      sendDocument(
-        request,
-        reply,
-        await buildDocument(JSON.stringify({ venues }), "private, no-cache"),
-      );
+      // A curator edits from this list, so it must hold what other servers have just stored.
+      await atlas.sync();
+      sendDocument(request, reply, await atlas.mapOf(request.query.cityId).listing.forCurators());
     },
   );
 
