@@ -1,5 +1,6 @@
 import { setRole } from "../../accounts/users.js";
 import { buildApp } from "../../app.js";
+import { insertAll } from "../../db/batches.js";
 import { openDatabase } from "../../db/open.js";
 import { readSettings } from "../../settings.js";
 import { insertVenues, markVenuesChanged, selectVenues } from "../../venues/queries.js";
@@ -72,11 +73,15 @@ export async function startServer(
     return { ...body.user, role, token: body.token };
   }
 
+  /** Each may have a `history`, as { slot: samples }. */
   async function addVenues(fieldsOfEach) {
-    const venues = fieldsOfEach.map(aVenue);
+    const venues = fieldsOfEach.map(({ history, ...fields }) => aVenue(fields));
     const ids = await db.transaction().execute(async (trx) => {
       await markVenuesChanged(trx, venues[0].cityId);
-      return new Set(await insertVenues(trx, venues, time.now()));
+      const added = await insertVenues(trx, venues, time.now());
+      const history = added.flatMap((id, at) => historyRows(venues[at], id, fieldsOfEach[at]));
+      await insertAll(trx, "history", history);
+      return new Set(added);
     });
     await app.atlas.sync();
     const rows = await selectVenues(db, venues[0].cityId).execute();
@@ -85,6 +90,11 @@ export async function startServer(
 
   const report = ({ token }, { id, lat, lon }, level) =>
     call("POST", "/reports", { token, body: { venueId: id, level, lat, lon } });
+
+  const scores = async (query = "") => (await call("GET", `/scores?cityId=paris${query}`)).body;
+
+  const editVenue = ({ token }, { id, updatedAt }, changes) =>
+    call("PATCH", `/curator/venues/${id}`, { token, body: { updatedAt, ...changes } });
 
   async function travelTo(instant) {
     time.instant = instant;
@@ -101,7 +111,19 @@ export async function startServer(
     signUp,
     addVenues,
     report,
+    scores,
+    editVenue,
     travelTo,
     stop,
   };
+}
+
+function historyRows({ cityId }, venueId, { history = {} }) {
+  return Object.entries(history).map(([slot, samples]) => ({
+    cityId,
+    venueId,
+    slot: Number(slot),
+    samples: JSON.stringify(samples),
+    lastHourStart: 0,
+  }));
 }
