@@ -1,3 +1,4 @@
+import "./keepTicksFast.js";
 import { once } from "node:events";
 import { buildApp } from "../app.js";
 

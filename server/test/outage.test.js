@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { typicalScore } from "#domain/kindDefaults.js";
 import { HOUR_MS } from "#domain/time.js";
 import { assertRefused, rowsOf, tally, times } from "./support/answers.js";
 import { startAtBar } from "./support/bar.js";
@@ -44,6 +45,21 @@ test("without its database the map is served, writes get 503, and it recovers", 
 
   database.comeBack();
   await assertRecovers(scene);
+});
+
+test("after a long outage, open maps are told that history is back on the wheel", async (t) => {
+  const database = await createFragileDatabase(t, PATIENCE_MS);
+  const saturdayAt18 = 6 * 24 + 18;
+  const fields = { history: { [saturdayAt18]: [99, 99, 99] } };
+  const { server, bar } = await startAtBar(t, FRIDAY_EVENING, { scratch: database, fields });
+  const lastHour = async () => (await server.scores()).forecasts[bar.id].at(-1);
+  const watcher = await watchCity(t, server);
+  database.goAway();
+  server.clock.instant += 9 * HOUR_MS;
+  assert.equal(await lastHour(), typicalScore("pub", saturdayAt18));
+  database.comeBack();
+  await watcher.next("venues.changed");
+  assert.equal(await lastHour(), 99);
 });
 
 if (POSTGRES_URL) {

@@ -7,7 +7,7 @@ import { eventually } from "./eventually.js";
 const NIGHTLIFE = fileURLToPath(new URL("../../cli/nightlife.js", import.meta.url));
 
 /** Starts `nightlife` as a process of its own, killed when the test `t` ends. */
-export function startCommand(t, args, env) {
+function startCommand(t, args, env) {
   const child = spawn(process.execPath, [NIGHTLIFE, ...args], {
     env: { ...process.env, HOST: "127.0.0.1", PORT: "0", ...env },
   });
