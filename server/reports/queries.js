@@ -2,6 +2,7 @@ import { reportRefusal } from "#domain/limits.js";
 import { LIVE_WINDOW_MS } from "#domain/liveScore.js";
 import { DAY_MS } from "#domain/time.js";
 import { asUser } from "../accounts/asUser.js";
+import { inBatches } from "../db/batches.js";
 import { randomId } from "../db/ids.js";
 import { Refusal, notFound } from "../refusal.js";
 
@@ -48,16 +49,28 @@ export function selectReports(db, instant) {
     .where("reportedAt", ">", instant - LIVE_WINDOW_MS);
 }
 
-/** All that still count, for each venue reported on after a number; with no number, for the city. */
-export function readReportsAfter(db, cityId, number, now) {
+/**
+ * All the `reports` that still count, for each venue reported on after a number or, with no number,
+ * for the whole city; and the `lastNumber` up to which none is missing.
+ */
+export async function readReportsAfter(db, cityId, number, now) {
   const recent = selectReports(db, now);
-  if (number === undefined) return recent.where("cityId", "=", cityId).execute();
-  const reportedOn = db
+  if (number === undefined) {
+    const reports = await recent.where("cityId", "=", cityId).execute();
+    return { reports, lastNumber: lastNumberOf(reports) };
+  }
+  // Not one join: PostgreSQL would scan the table for it whenever it lacks statistics.
+  const added = await db
     .selectFrom("reports")
-    .select("venueId")
+    .select(["number", "venueId"])
     .where("cityId", "=", cityId)
-    .where("number", ">", number);
-  return recent.where("venueId", "in", reportedOn).execute();
+    .where("number", ">", number)
+    .execute();
+  const batches = [];
+  for (const ids of inBatches([...groupByVenue(added).keys()])) {
+    batches.push(await recent.where("venueId", "in", ids).execute());
+  }
+  return { reports: batches.flat(), lastNumber: lastNumberOf(added) };
 }
 
 /** Cuts a user's reports loose. A key per venue keeps every score as it was, but links no trail. */
@@ -85,4 +98,8 @@ export function groupByVenue(rows) {
     else groups.set(row.venueId, [row]);
   }
   return groups;
+}
+
+function lastNumberOf(reports) {
+  return reports.reduce((last, { number }) => Math.max(last, number), 0);
 }

@@ -140,10 +140,14 @@ export class CityMap extends EventEmitter {
   }
 
   async #readReports() {
-    const after = this.#seen.lastReportNumber;
-    const reports = await readReportsAfter(this.#db, this.city.id, after, this.#clock.now());
+    const { reports, lastNumber } = await readReportsAfter(
+      this.#db,
+      this.city.id,
+      this.#seen.lastReportNumber,
+      this.#clock.now(),
+    );
     if (reports.length === 0) return;
-    this.#seen.lastReportNumber = reports.reduce((last, { number }) => Math.max(last, number), 0);
+    this.#seen.lastReportNumber = lastNumber;
     this.keepTime();
     this.#computedAt = this.#clock.now();
     const byVenue = groupByVenue(reports);
