@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { inBatches } from "./batches.js";
 
-// A writer that waits for SQLite's lock tries again this often, so a shorter gap could starve it.
+// A writer that waits for SQLite's lock only tries again now and then, so it needs a real gap.
 const PAUSE_MS = 25;
 
 /** Runs a long write batch by batch, leaving gaps in which a running server gets its turn. */

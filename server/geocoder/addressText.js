@@ -35,9 +35,10 @@ export function parseAddress(text, city) {
     parts.find((part) => parseStreetName(part).type) ??
     parts.find((part) => /\d/.test(part)) ??
     parts[0];
-  const readings = [line, ...withoutCity(line, city)]
+  const cityNames = [foldText(city.name), ...(OTHER_CITY_NAMES.get(city.id) ?? [])];
+  const readings = [line, ...withoutCity(line, cityNames)]
     .flatMap((version) => LAYOUTS.map((layout) => version.match(layout)?.groups))
-    .filter(Boolean);
+    .filter((reading) => reading && !cityNames.includes(reading.street));
   return { postcode: plain.match(POSTCODE)?.[0], readings };
 }
 
@@ -47,9 +48,8 @@ export function formatAddress({ number, street, postcode }) {
   return [...line, postcode].filter(Boolean).join(", ");
 }
 
-function withoutCity(line, city) {
-  const names = [foldText(city.name), ...(OTHER_CITY_NAMES.get(city.id) ?? [])];
-  return names.flatMap((name) => {
+function withoutCity(line, cityNames) {
+  return cityNames.flatMap((name) => {
     if (line.startsWith(`${name} `)) return [line.slice(name.length + 1)];
     const at = `${line} `.lastIndexOf(` ${name} `);
     return at > 0 ? [line.slice(0, at)] : [];

@@ -1,17 +1,20 @@
-import { keysOf, parseStreetName, shortKeysOf } from "./streetName.js";
+import { essentialWords, keysOf, parseStreetName, shortKeysOf } from "./streetName.js";
 
-// In a shorter name one letter often makes another real street: Morel, Moret.
-const SHORTEST_CORRECTED_NAME = 7;
+// In a shorter name, or a numbered one, a slip often makes another street: Bardinet, Cardinet.
+const CORRECTABLE_NAME = /^\D{9,}$/;
 
 /** Finds streets by name. It holds no address point, so it stays small. */
 export function createStreetIndex() {
   const byKey = new Map();
+  const correctable = [];
 
   function add({ number, name }) {
     const { direction, type, words } = parseStreetName(name);
     const street = { number, direction, type, isShortened: false };
     for (const key of keysOf(words)) addUnder(key, street);
     for (const key of shortKeysOf(words)) addUnder(key, { ...street, isShortened: true });
+    const spelling = essentialWords(words).join("");
+    if (CORRECTABLE_NAME.test(spelling)) correctable.push(spelling);
   }
 
   function addUnder(key, street) {
@@ -27,14 +30,12 @@ export function createStreetIndex() {
   /** Forgives one slip of a finger, in a name that no street has. */
   function findMisspelt(name) {
     const wanted = parseStreetName(name);
-    const keys = keysOf(wanted.words);
-    if (keys.some((key) => byKey.has(key) || /\d/.test(key))) return [];
-    const long = keys.filter((key) => key.length >= SHORTEST_CORRECTED_NAME);
-    const similar = [];
-    for (const known of byKey.keys()) {
-      if (long.some((key) => isOneSlipApart(key, known)) && !/\d/.test(known)) similar.push(known);
-    }
-    return bestUnder(similar, wanted);
+    if (keysOf(wanted.words).some((key) => byKey.has(key))) return [];
+    const typed = essentialWords(wanted.words).join("");
+    return bestUnder(
+      correctable.filter((known) => isOneSlipApart(typed, known)),
+      wanted,
+    );
   }
 
   function bestUnder(keys, wanted) {

@@ -30,9 +30,11 @@ export function parseStreetName(text) {
   return { direction, type, words };
 }
 
+export const essentialWords = (words) => words.filter((word) => !PARTICLES.has(word));
+
 /** What a name is looked up by: in any order, and with any spacing ("La Fayette", "Lafayette"). */
 export function keysOf(words) {
-  const essential = words.filter((word) => !PARTICLES.has(word));
+  const essential = essentialWords(words);
   if (essential.length === 0) return words.length === 1 && words[0].length === 1 ? words : [];
   return [...new Set([essential.toSorted().join(""), essential.join(""), words.join("")])];
 }

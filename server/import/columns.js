@@ -9,6 +9,10 @@ const MAX_LISTED_LENGTH = 300;
 /** A header or a word without its case, accents, spacing and punctuation. */
 export const keyOf = (text) => foldText(text).replace(/[^\p{L}\p{N}@]/gu, "");
 
+/** Undoes what a spreadsheet does to a label that looks like a number: 12.0, "75 002". */
+export const asTyped = (text) =>
+  text?.replace(/^(\d{1,3})[ ,.](\d{3})$/, "$1$2").replace(/^(\d+)[.,]0+$/, "$1");
+
 /**
  * Finds an importer's fields among a file's headers, or a JSON object's keys.
  * `fields` has each field's usual headers, best first, and `chosen` those given with --column.

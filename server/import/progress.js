@@ -8,6 +8,7 @@ const PLAIN_LINE_EVERY_MS = 2000;
 export async function withProgress(work) {
   const options = {
     format: "{stage} {bar} {percentage}%",
+    stream: process.stdout,
     noTTYOutput: true,
     notTTYSchedule: PLAIN_LINE_EVERY_MS,
     clearOnComplete: true,

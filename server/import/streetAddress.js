@@ -1,3 +1,5 @@
+import { asTyped } from "./columns.js";
+
 export const STREET_ADDRESS_FIELDS = {
   number: [
     ...["addr:housenumber", "contact:housenumber", "house number", "street number", "addr_num"],
@@ -20,15 +22,12 @@ export const STREET_ADDRESS_FIELDS = {
 
 const joinFilled = (...parts) => parts.filter(Boolean).join(" ");
 
-// A spreadsheet or a data frame turns 12 into 12.0.
-const withoutDecimals = (text) => text?.replace(/^(\d+)[.,]0+$/, "$1");
-
 /** Puts together the number and the street, which registers spread over several columns. */
 export function streetAddressOf(record) {
   const { number, numberSuffix, streetPrefix, street, streetType, streetSuffix } = record;
   return {
-    number: number ? joinFilled(withoutDecimals(number), numberSuffix) : "",
+    number: number ? joinFilled(asTyped(number), numberSuffix) : "",
     street: street ? joinFilled(streetPrefix, street, streetType, streetSuffix) : "",
-    postcode: withoutDecimals(record.postcode),
+    postcode: asTyped(record.postcode),
   };
 }

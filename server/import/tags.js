@@ -4,12 +4,12 @@ const unescape = (text) => text.replace(/\\(.)/g, "$1");
 
 /** The OpenStreetMap tags that an export packs into one cell, as JSON or as "key"=>"value". */
 export function parseTags(cell) {
-  if (cell.startsWith("{")) {
-    const tags = Object.entries(parseJsonCell(cell) ?? {});
-    return Object.fromEntries(tags.filter(([, value]) => typeof value !== "object"));
-  }
+  const tags = cell.startsWith("{")
+    ? Object.entries(parseJsonCell(cell) ?? {})
+    : [...cell.matchAll(HSTORE_PAIR)].map((pair) => pair.slice(1).map(unescape));
+  // As a tag, unlike a column, "type" is never a venue's kind.
   return Object.fromEntries(
-    [...cell.matchAll(HSTORE_PAIR)].map(([, key, value]) => [unescape(key), unescape(value)]),
+    tags.filter(([key, value]) => key !== "type" && typeof value !== "object"),
   );
 }
 

@@ -64,7 +64,7 @@ async function parse(chunks, onItem, onDocument) {
     }
   };
   parser.onError = (cause) => {
-    throw ownError ?? new Error(`The file is not valid JSON: ${cause.message}`, { cause });
+    throw (ownError ??= new Error(`The file is not valid JSON: ${cause.message}`, { cause }));
   };
   for await (const chunk of chunks) parser.write(chunk.replaceAll("\x1e", ""));
   if (depth > 0) throw new Error("The file is not valid JSON: it is cut short");

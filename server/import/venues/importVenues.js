@@ -1,7 +1,8 @@
+import { selectVenues } from "../../venues/queries.js";
 import { SKIPPED, countIn } from "../skipped.js";
 import { planImport } from "./plan.js";
 import { readVenueFile } from "./readVenueFile.js";
-import { addCredits, addVenues, readVenueRows, updateVenues } from "./store.js";
+import { addCredits, addVenues, updateVenues } from "./store.js";
 
 const OSM_CREDIT = "© OpenStreetMap contributors";
 
@@ -9,7 +10,7 @@ const OSM_CREDIT = "© OpenStreetMap contributors";
 export async function importVenues(db, city, file, options) {
   const { credit, now, onStore } = options;
   const { venues, skipped, notes, fromOsm } = await readVenueFile(city, file, options);
-  const rows = await readVenueRows(db, city.id);
+  const rows = await selectVenues(db, city.id).execute();
   const { additions, updates, unchanged } = planImport(venues, rows);
 
   // The credit goes first, so that an interrupted import shows no venue without it.

@@ -10,9 +10,10 @@ const DAY = `(?:${WEEKDAYS.join("|")})`;
 const DAYS = `(?:PH|${DAY}(?:-${DAY})?)`;
 const SPAN = String.raw`[0-2]\d:[0-5]\d-[0-4]\d:[0-5]\d`;
 const RULE = new RegExp(
-  `(?<joiner>^|; |, | )(?:(?<days>${DAYS}(?:,${DAYS})*) )?(?<spans>${SPAN}(?:[, ]${SPAN})*|off|closed)`,
+  `(?<joiner>^|; |, | )(?:(?<days>${DAYS}(?:,${DAYS})*) )?(?<spans>${SPAN}(?:(?:, ?| )${SPAN})*|off|closed)`,
   "gy",
 );
+const HALF_DAY_TIME = /\b(1[0-2]|0?[1-9])(?:[:.](\d\d))? ?([ap])\.?m\b\.?/gi;
 // A week of hours cannot hold a day off such as Christmas, and is right for the rest of the year.
 const DATES_OFF = new RegExp(String.raw`; ?(?:${MONTH} \d\d?,? ?)+(?:off|closed)`, "g");
 // The library reads public holidays only given a country. They are dropped, so any will do.
@@ -33,28 +34,31 @@ function periodsOfText(text) {
     .replace(DATES_OFF, "")
     .replace("24/7", "00:00-24:00")
     .replace(/(\d) ?h ?(\d\d)?(?![a-z])/gi, (_, hour, minutes = "00") => `${hour}:${minutes}`)
-    .replace(/(\d) ?([ap])\.?m\b\.?/gi, (_, digit, half) => `${digit}${half.toLowerCase()}m`)
     .replace(/[; ]+$/, "");
   // Most exports are in the standard form already, and the library takes a millisecond a text.
-  const rules = rulesOf(spelled) ?? (hasPlainTimes(spelled) && rulesOf(standardise(spelled)));
+  const rules = rulesOf(spelled) ?? rulesOf(standardise(spelled));
   return rules ? weekOf(rules) : undefined;
-}
-
-// The library would read "5-11pm" as 05:00 to 23:00.
-function hasPlainTimes(text) {
-  const times = text.match(/\d+(?:[:.] ?\d\d)?(?:[ap]m)?/g) ?? [];
-  return times.every((time) => /m$/.test(time)) || times.every((time) => /[:.] ?\d\d$/.test(time));
 }
 
 // The library knows day names in many languages. Its own evaluation is of no use here, because it
 // cuts "Sa 18:00-02:00; Su off" at midnight, whereas those hours belong to Saturday.
 function standardise(text) {
+  if (!hasPlainTimes(text)) return "";
   try {
-    return new OpeningHours(text, ANY_COUNTRY).prettifyValue();
+    return new OpeningHours(text.replace(HALF_DAY_TIME, toFullDay), ANY_COUNTRY).prettifyValue();
   } catch {
     return "";
   }
 }
+
+// The library would read "5-11pm" as 05:00 to 23:00.
+function hasPlainTimes(text) {
+  const rest = text.replace(HALF_DAY_TIME, "");
+  return !/\d/.test(rest === text ? text.replace(/\d+[:.] ?\d\d/g, "") : rest);
+}
+
+const toFullDay = (_, hour, minutes = "00", half) =>
+  `${(hour % 12) + (/p/i.test(half) ? 12 : 0)}:${minutes}`;
 
 function rulesOf(text) {
   const matches = [...text.matchAll(RULE)];

@@ -3,9 +3,6 @@ import { insertVenues, markVenuesChanged, nextUpdatedAt } from "../../venues/que
 import { createIdentityIndex, identityOfRow } from "./identity.js";
 import { changesTo } from "./plan.js";
 
-export const readVenueRows = (db, cityId) =>
-  db.selectFrom("venues").selectAll().where("cityId", "=", cityId).orderBy("number").execute();
-
 /** Adds venues in short transactions, bar any that someone else stores after `lastNumber`. */
 export async function addVenues(db, cityId, venues, { lastNumber, now, onProgress }) {
   const newcomers = createIdentityIndex();

@@ -1,6 +1,7 @@
 import { venueInput } from "#domain/inputs.js";
 import { characterCount } from "#domain/text.js";
 import { formatAddress } from "../../geocoder/addressText.js";
+import { asTyped } from "../columns.js";
 import { POSITION_FIELDS, POSITION_NEED, placeInCity } from "../position.js";
 import { SKIPPED } from "../skipped.js";
 import { STREET_ADDRESS_FIELDS, streetAddressOf } from "../streetAddress.js";
@@ -92,5 +93,5 @@ const ifGiven = (cell, read) => (cell === undefined ? undefined : read(cell));
 function sourceIdOf({ id, osmId, osmWayId, osmType }) {
   if (osmWayId) return `way/${osmWayId}`;
   if (osmId && osmType && !isOsmId(osmId)) return `${osmType.toLowerCase()}/${osmId}`;
-  return osmId || id || undefined;
+  return asTyped(osmId || id) || undefined;
 }
