@@ -8,6 +8,7 @@ export function sceneAt(frame, hour, openOnly) {
   const inView = shownRows(frame.inView, hour, openOnly);
   const fewMatches = (frame.selection.narrowed || openOnly) && matchCount <= FEW_MATCHES;
   return {
+    zoomLevel: frame.zoomLevel,
     heat: heatPoints(frame, hour),
     ...markersAt(frame, hour, { openOnly, inView, fewMatches }),
     busiest: busiestAt(frame, hour),

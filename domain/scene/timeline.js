@@ -54,6 +54,29 @@ export function withLive(table, wheel, live) {
   return [{ ...present, readings, reportCounts }, ...later];
 }
 
+/** The live scores of a /scores answer or a snapshot, with the hour that they belong to. */
+export const liveFrom = (hourStart, scores) => ({ hourStart: Date.parse(hourStart), scores });
+
+/** Live scores after a frame of socket events. The same object if none of them touches a score. */
+export function applyEvents(live, events) {
+  let next = live;
+  let owned = false;
+  for (const event of events) {
+    if (event.type === "live.snapshot")
+      [next, owned] = [liveFrom(event.hourStart, event.live), false];
+    if (event.type !== "score.updated") continue;
+    const hourStart = Date.parse(event.hourStart);
+    if (hourStart < next?.hourStart) continue;
+    if (hourStart !== next?.hourStart) next = { hourStart, scores: {} };
+    else if (!owned) next = { hourStart, scores: { ...next.scores } };
+    owned = true;
+    const { venueId, score, reportCount } = event;
+    if (event.source === "live") next.scores[venueId] = { score, reportCount };
+    else delete next.scores[venueId];
+  }
+  return next;
+}
+
 function blankHour({ venues }, start) {
   return {
     start,

@@ -1,0 +1,5 @@
+import { dataOf, http } from "../lib/http";
+
+export const reportService = {
+  send: (report) => http.post("/reports", report).then(dataOf),
+};
