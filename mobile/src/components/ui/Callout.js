@@ -1,0 +1,19 @@
+import { StyleSheet, View } from "react-native";
+import { CircleAlertIcon } from "../../constants/icons";
+import { RADII, TONES } from "../../constants/theme";
+import Typography from "./Typography";
+
+export default function Callout({ text, tone = "danger", icon: Icon = CircleAlertIcon, style }) {
+  const { tint, text: color } = TONES[tone];
+  return (
+    <View role="alert" style={[styles.callout, { backgroundColor: tint }, style]}>
+      <Icon size={16} color={color} />
+      <Typography variant="strong" color={color} style={styles.text}>{text}</Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADII.field },
+  text: { flexShrink: 1 },
+});
