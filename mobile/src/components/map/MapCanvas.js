@@ -1,0 +1,69 @@
+import { useCallback, useLayoutEffect, useRef } from "react";
+import { bandOf } from "@nightlife/domain/levels.js";
+import { clusterLabel, pinLabel } from "../../utils/wording";
+import ClusterMarker from "./native/ClusterMarker";
+import GoogleMap from "./native/GoogleMap";
+import HeatLayer from "./native/HeatLayer";
+import UserMarker from "./native/UserMarker";
+import VenuePin from "./native/VenuePin";
+import { cameraOfRegion } from "./native/coordinates";
+
+const EMPTY_SCENE = { heat: [], pins: [], clusters: [] };
+
+export default function MapCanvas({
+  scene,
+  move,
+  size,
+  userPosition,
+  onCameraChange,
+  onPinPress,
+  onClusterPress,
+}) {
+  const { heat, pins, clusters } = scene ?? EMPTY_SCENE;
+
+  // Rows are looked up on the press: as a prop they would redraw every cluster at every hour.
+  const latestClusters = useRef(clusters);
+  useLayoutEffect(() => {
+    latestClusters.current = clusters;
+  }, [clusters]);
+  const pressCluster = useCallback(
+    (id) => {
+      const cluster = latestClusters.current.find(({ key }) => key === id);
+      if (cluster) onClusterPress(cluster.rows);
+    },
+    [onClusterPress],
+  );
+
+  function reportCamera(region, { isGesture }) {
+    const camera = cameraOfRegion(region, size.width);
+    if (camera) onCameraChange(camera, Boolean(isGesture));
+  }
+
+  return (
+    <GoogleMap move={move} onRegionChangeComplete={reportCamera}>
+      <HeatLayer points={heat} />
+      {pins.map(({ key, venue, reading }) => (
+        <VenuePin
+          key={key}
+          venue={venue}
+          band={bandOf(reading)}
+          label={pinLabel(venue, reading)}
+          onPress={onPinPress}
+        />
+      ))}
+      {clusters.map(({ key, lat, lon, rows, band }) => (
+        <ClusterMarker
+          key={key}
+          id={key}
+          lat={lat}
+          lon={lon}
+          count={rows.length}
+          band={band}
+          label={clusterLabel(rows.length, band)}
+          onPress={pressCluster}
+        />
+      ))}
+      {userPosition && <UserMarker position={userPosition} />}
+    </GoogleMap>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect, useState } from "react";
+import { Marker } from "react-native-maps";
+import { coordinateOf } from "./coordinates";
+
+const FIRST_DRAW_MS = 600;
+
+/** A marker drawn from a child view that never changes. */
+export default function ViewMarker({ point, ...markerProps }) {
+  // Tracking copies the view to a bitmap over and over, but with none the marker can stay blank.
+  const [isTracking, setTracking] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setTracking(false), FIRST_DRAW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker coordinate={coordinateOf(point)} tracksViewChanges={isTracking} {...markerProps} />
+  );
+}
