@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ArchiveIcon, ChevronRightIcon, MapPinIcon } from "../../constants/icons";
+import { COLORS, TONES } from "../../constants/theme";
+import { openScreen } from "../../lib/navigation";
+import { joined } from "../../utils/wording";
+import Card from "../ui/Card";
+import ListRow from "../ui/ListRow";
+
+export default function CuratorVenueRow({ venue }) {
+  const { t } = useTranslation();
+  const archived = venue.status === "archived";
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        icon={archived ? ArchiveIcon : MapPinIcon}
+        colors={archived ? TONES.neutral : TONES.brand}
+        title={venue.name}
+        detail={joined(
+          archived && t("curator.venues.archived"),
+          t(`kind.${venue.kind}`),
+          venue.address,
+        )}
+        trailing={<ChevronRightIcon size={18} color={COLORS.muted} />}
+        onPress={() => openScreen("VenueForm", { cityId: venue.cityId, venue })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 10 } });

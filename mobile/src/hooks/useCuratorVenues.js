@@ -1,0 +1,22 @@
+import { useQuery } from "@tanstack/react-query";
+import { useDeferredValue, useMemo } from "react";
+import { curatorService } from "../services/curatorService";
+import { createVenueSearch } from "../utils/venueSearch";
+
+export const curatorVenuesQuery = (cityId) => ({
+  queryKey: ["curator", "venues", cityId],
+  queryFn: async () => (await curatorService.venues(cityId)).venues,
+});
+
+/** A city's venues that match a search, archived ones included, as CardList's props. */
+export function useCuratorVenues(cityId, query) {
+  const { data, error, refetch } = useQuery({
+    ...curatorVenuesQuery(cityId),
+    enabled: Boolean(cityId),
+  });
+  const search = useMemo(() => data && createVenueSearch(data), [data]);
+  // Deferred, so that typing never waits for the list.
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => search?.(deferredQuery), [search, deferredQuery]);
+  return { data: matches, error, onRetry: refetch };
+}

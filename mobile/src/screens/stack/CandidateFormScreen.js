@@ -1,0 +1,99 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { candidateInput } from "@nightlife/domain/inputs.js";
+import Callout from "../../components/ui/Callout";
+import Card from "../../components/ui/Card";
+import ConfirmDialog from "../../components/ui/ConfirmDialog";
+import DiscardGuard from "../../components/ui/DiscardGuard";
+import FormField from "../../components/ui/FormField";
+import FormScroll from "../../components/ui/FormScroll";
+import Page from "../../components/ui/Page";
+import PillButton from "../../components/ui/PillButton";
+import { TrashIcon } from "../../constants/icons";
+import { notify } from "../../lib/notify";
+import { curatorService } from "../../services/curatorService";
+import { useSessionStore } from "../../stores/sessionStore";
+import { failureText } from "../../utils/failureText";
+
+export default function CandidateFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const city = route.params?.city;
+  const [asking, setAsking] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(candidateInput),
+    defaultValues: { name: city?.name ?? "", country: city?.country ?? "" },
+  });
+
+  const save = useMutation({
+    mutationFn: (values) =>
+      city ? curatorService.editCity(city.id, values) : curatorService.createCity(values),
+    onSuccess: () => notify.success(t("curator.candidate.saved")),
+  });
+  const remove = useMutation({
+    mutationFn: () => curatorService.removeCity(city.id),
+    onSuccess: () => {
+      // The curator's own vote is freed with the others.
+      if (useSessionStore.getState().voteCityId === city.id)
+        useSessionStore.setState({ voteCityId: null });
+      notify.success(t("curator.candidate.removed"));
+    },
+  });
+  const submit = handleSubmit((values) => save.mutate(values));
+  const finished = save.isSuccess || remove.isSuccess;
+
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
+
+  return (
+    <Page title={t(city ? "curator.candidate.editTitle" : "curator.candidate.newTitle")}>
+      <DiscardGuard when={formState.isDirty && !finished} />
+      <FormScroll>
+        <Card>
+          <FormField
+            control={control}
+            name="name"
+            label={t("curator.candidate.name")}
+            errorText={t("curator.candidate.nameError")}
+            autoCapitalize="words"
+          />
+          <FormField
+            control={control}
+            name="country"
+            label={t("curator.candidate.country")}
+            errorText={t("curator.candidate.countryError")}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={2}
+          />
+        </Card>
+        {save.error && <Callout text={failureText(save.error)} />}
+        <PillButton label={t("curator.save")} busy={save.isPending} onPress={submit} />
+        {city && (
+          <PillButton
+            tone="danger"
+            icon={TrashIcon}
+            label={t("curator.candidate.remove")}
+            onPress={() => setAsking(true)}
+          />
+        )}
+      </FormScroll>
+      <ConfirmDialog
+        visible={asking && !finished}
+        error={remove.error && failureText(remove.error)}
+        title={t("curator.candidate.removeTitle")}
+        detail={t("curator.candidate.removeDetail", { name: city?.name })}
+        confirmLabel={t("curator.candidate.removeConfirm")}
+        busy={remove.isPending}
+        onConfirm={remove.mutate}
+        onCancel={() => {
+          setAsking(false);
+          remove.reset();
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import InboxCard from "../../components/curator/InboxCard";
+import CardList from "../../components/ui/CardList";
+import Page from "../../components/ui/Page";
+import { InboxIcon } from "../../constants/icons";
+import { usePagedList } from "../../hooks/usePagedList";
+import { curatorService } from "../../services/curatorService";
+
+const renderFeedback = ({ item }) => <InboxCard feedback={item} />;
+
+export default function CuratorFeedbackScreen() {
+  const { t } = useTranslation();
+  const list = usePagedList(["feedback", "inbox"], curatorService.feedbackPage, "feedback");
+  return (
+    <Page title={t("curator.inbox.title")}>
+      <CardList
+        {...list}
+        renderItem={renderFeedback}
+        empty={{
+          icon: InboxIcon,
+          title: t("curator.inbox.empty"),
+          detail: t("curator.inbox.emptyDetail"),
+        }}
+      />
+    </Page>
+  );
+}
