@@ -4,9 +4,9 @@ import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { LOCALES } from "@nightlife/domain/inputs.js";
-import en from "../locales/en.json";
-import fr from "../locales/fr.json";
-import uk from "../locales/uk.json";
+import en from "../locales/en";
+import fr from "../locales/fr";
+import uk from "../locales/uk";
 import { usePreferencesStore } from "../stores/preferencesStore";
 
 const deviceLanguage = () =>

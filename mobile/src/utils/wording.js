@@ -36,3 +36,11 @@ export function momentText(instant, zone) {
   const [, month, day] = date.split("-").map(Number);
   return i18n.t("units.dateAndTime", { day, month: i18n.t(`months.${month}`), time });
 }
+
+export const sourceText = (reportCount) =>
+  reportCount > 0 ? i18n.t("venue.liveFrom", { count: reportCount }) : i18n.t("venue.forecast");
+
+export const pinLabel = (venue, reading) => `${venue.name}, ${levelText(reading)}`;
+
+export const clusterLabel = (count, band) =>
+  `${i18n.t("map.venues", { count })}, ${i18n.t(`bands.${band}`)}`;

@@ -8,6 +8,15 @@ import Callout from "../ui/Callout";
 export default function StaleBanner({ style }) {
   const { t } = useTranslation();
   const stale = useConnectionStore(selectIsStale);
-  const time = useCityStore(({ scores, updatedAt, city }) => stale && scores && momentText(updatedAt, city.timezone));
-  return time ? <Callout tone="caution" icon={CloudOffIcon} text={t("common.lastUpdated", { time })} style={style} /> : null;
+  const time = useCityStore(
+    ({ scores, updatedAt, city }) => stale && scores && momentText(updatedAt, city.timezone),
+  );
+  return time ? (
+    <Callout
+      tone="caution"
+      icon={CloudOffIcon}
+      text={t("common.lastUpdated", { time })}
+      style={style}
+    />
+  ) : null;
 }

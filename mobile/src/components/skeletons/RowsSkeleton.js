@@ -5,8 +5,14 @@ import { COLORS, RADII } from "../../constants/theme";
 export default function RowsSkeleton({ across }) {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t("common.loading")} style={[styles.rows, across && styles.across]}>
-      {[0, 1, 2].map((row) => <View key={row} style={across ? styles.tile : styles.row} />)}
+    <View
+      role="progressbar"
+      aria-label={t("common.loading")}
+      style={[styles.rows, across && styles.across]}
+    >
+      {[0, 1, 2].map((row) => (
+        <View key={row} style={across ? styles.tile : styles.row} />
+      ))}
     </View>
   );
 }

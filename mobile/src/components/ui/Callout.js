@@ -8,12 +8,21 @@ export default function Callout({ text, tone = "danger", icon: Icon = CircleAler
   return (
     <View role="alert" style={[styles.callout, { backgroundColor: tint }, style]}>
       <Icon size={16} color={color} />
-      <Typography variant="strong" color={color} style={styles.text}>{text}</Typography>
+      <Typography variant="strong" color={color} style={styles.text}>
+        {text}
+      </Typography>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  callout: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADII.field },
+  callout: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.field,
+  },
   text: { flexShrink: 1 },
 });

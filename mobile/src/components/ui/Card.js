@@ -6,5 +6,13 @@ export default function Card({ style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: COLORS.card, borderRadius: RADII.card, borderWidth: 1, borderColor: COLORS.border, padding: GUTTER, gap: 12, boxShadow: SHADOWS.card },
+  card: {
+    backgroundColor: COLORS.card,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    padding: GUTTER,
+    gap: 12,
+    boxShadow: SHADOWS.card,
+  },
 });

@@ -14,7 +14,11 @@ const Gap = () => <View style={styles.gap} />;
 export default function CardList({ data, error, onRetry, empty, ...props }) {
   const { t } = useTranslation();
   const retry = { label: t("common.retry"), onPress: onRetry };
-  const waiting = error ? <Placeholder icon={CloudOffIcon} title={failureText(error)} action={retry} /> : <RowsSkeleton />;
+  const waiting = error ? (
+    <Placeholder icon={CloudOffIcon} title={failureText(error)} action={retry} />
+  ) : (
+    <RowsSkeleton />
+  );
   return (
     <FlashList
       data={data ?? []}
@@ -31,4 +35,7 @@ export default function CardList({ data, error, onRetry, empty, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: GUTTER, paddingBottom: 32 }, gap: { height: 10 } });
+const styles = StyleSheet.create({
+  content: { padding: GUTTER, paddingBottom: 32 },
+  gap: { height: 10 },
+});

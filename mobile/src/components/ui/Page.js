@@ -16,8 +16,12 @@ export default function Page({ title, tab, action, children }) {
   return (
     <View style={[styles.page, !tab && { paddingBottom: insets.bottom }]}>
       <View style={[styles.bar, { paddingTop: insets.top + 8 }]}>
-        {!tab && <RoundButton icon={ArrowLeftIcon} label={t("common.back")} onPress={navigation.goBack} />}
-        <Typography variant="title" role="heading" style={styles.title}>{title}</Typography>
+        {!tab && (
+          <RoundButton icon={ArrowLeftIcon} label={t("common.back")} onPress={navigation.goBack} />
+        )}
+        <Typography variant="title" role="heading" style={styles.title}>
+          {title}
+        </Typography>
         {action}
       </View>
       <StaleBanner style={styles.banner} />
@@ -28,7 +32,17 @@ export default function Page({ title, tab, action, children }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
-  bar: { minHeight: 60, flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: GUTTER, paddingBottom: 8, backgroundColor: COLORS.card, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: COLORS.border },
+  bar: {
+    minHeight: 60,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 8,
+    backgroundColor: COLORS.card,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: COLORS.border,
+  },
   title: { flex: 1 },
   banner: { marginHorizontal: GUTTER, marginTop: 8 },
 });

@@ -8,8 +8,14 @@ export default function Placeholder({ icon: Icon, title, detail, action }) {
   return (
     <View style={styles.box}>
       <Icon size={48} color={COLORS.muted} strokeWidth={1.5} />
-      <Typography variant="row" centred>{title}</Typography>
-      {detail ? <Typography variant="caption" centred>{detail}</Typography> : null}
+      <Typography variant="row" centred>
+        {title}
+      </Typography>
+      {detail ? (
+        <Typography variant="caption" centred>
+          {detail}
+        </Typography>
+      ) : null}
       {action && <PillButton {...action} style={styles.action} />}
     </View>
   );

@@ -13,4 +13,7 @@ export default function Tappable({ style, disabled, onPress, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: DISABLED_OPACITY } });
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -8,10 +8,26 @@ const IN_CHIVO = ["display", "title"];
 export default function Typography({ variant = "body", color, centred, style, ...props }) {
   const { i18n } = useTranslation();
   const cyrillic = i18n.language === "uk" && IN_CHIVO.includes(variant);
-  return <Text style={[styles[variant], cyrillic && styles.cyrillic, color && { color }, centred && styles.centred, style]} {...props} />;
+  return (
+    <Text
+      style={[
+        styles[variant],
+        cyrillic && styles.cyrillic,
+        color && { color },
+        centred && styles.centred,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
-const type = (fontFamily, fontSize, lineHeight, color = COLORS.ink) => ({ fontFamily, fontSize, lineHeight, color });
+const type = (fontFamily, fontSize, lineHeight, color = COLORS.ink) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  color,
+});
 
 const styles = StyleSheet.create({
   display: type(FONTS.figure, 24, 30),
@@ -21,7 +37,11 @@ const styles = StyleSheet.create({
   strong: type(FONTS.bold, 13, 18),
   body: type(FONTS.body, 14, 20),
   caption: type(FONTS.body, 13, 18, COLORS.inkSoft),
-  label: { ...type(FONTS.heavy, 11, 15, COLORS.muted), letterSpacing: 0.8, textTransform: "uppercase" },
+  label: {
+    ...type(FONTS.heavy, 11, 15, COLORS.muted),
+    letterSpacing: 0.8,
+    textTransform: "uppercase",
+  },
   cyrillic: { fontFamily: FONTS.heavy },
   centred: { textAlign: "center" },
 });

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { GUTTER } from "../../constants/theme";
+import { distanceText } from "../../utils/wording";
+import Typography from "../ui/Typography";
+import BusiestCard from "./BusiestCard";
+
+export default function BusiestStrip({ busiest, position, peak }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.strip}>
+      <View style={styles.heading}>
+        <Typography variant="label" role="heading">
+          {t("map.busiest")}
+        </Typography>
+        {peak && <Typography variant="label">{peak}</Typography>}
+      </View>
+      <ScrollView
+        horizontal
+        testID="busiest"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.cards}
+      >
+        {/* Keyed by rank, so that a wheel step rewrites the cards instead of remounting them. */}
+        {busiest.map((entry, rank) => (
+          <BusiestCard key={rank} {...entry} distance={distanceText(position, entry.venue)} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: 8 },
+  heading: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: GUTTER },
+  cards: { gap: 8, paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,37 @@
+import { Fragment } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
+import Toast from "react-native-toast-message";
+import { CircleAlertIcon, CircleCheckIcon } from "../../constants/icons";
+import { SHADOWS, TONES } from "../../constants/theme";
+import Card from "../ui/Card";
+import ListRow from "../ui/ListRow";
+
+const toast = (icon, colors, { isVisible, text1, text2 }) =>
+  isVisible && (
+    <Card role="alert" style={styles.card}>
+      <ListRow icon={icon} colors={colors} title={text1} detail={text2} />
+    </Card>
+  );
+
+const KINDS = {
+  success: (props) => toast(CircleCheckIcon, TONES.brand, props),
+  error: (props) => toast(CircleAlertIcon, TONES.danger, props),
+};
+
+// iOS presents modals above the app's own views.
+const Overlay = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
+
+export default function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Overlay>
+      <Toast config={KINDS} topOffset={top + 10} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: "92%", maxWidth: 380, paddingVertical: 8, boxShadow: SHADOWS.floating },
+});

@@ -1,0 +1,67 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import FocusLayout from "../components/shell/FocusLayout";
+import { COLORS } from "../constants/theme";
+import { navigationRef } from "../lib/navigation";
+import OnboardingScreen from "../screens/auth/OnboardingScreen";
+import SignInScreen from "../screens/auth/SignInScreen";
+import CandidateFormScreen from "../screens/stack/CandidateFormScreen";
+import CityPickerScreen from "../screens/stack/CityPickerScreen";
+import CuratorCitiesScreen from "../screens/stack/CuratorCitiesScreen";
+import CuratorFeedbackScreen from "../screens/stack/CuratorFeedbackScreen";
+import CuratorProposalsScreen from "../screens/stack/CuratorProposalsScreen";
+import CuratorVenuesScreen from "../screens/stack/CuratorVenuesScreen";
+import FeedbackScreen from "../screens/stack/FeedbackScreen";
+import FiltersScreen from "../screens/stack/FiltersScreen";
+import ProposeCityScreen from "../screens/stack/ProposeCityScreen";
+import ReportScreen from "../screens/stack/ReportScreen";
+import VenueDetailScreen from "../screens/stack/VenueDetailScreen";
+import VenueFormScreen from "../screens/stack/VenueFormScreen";
+import VenueListScreen from "../screens/stack/VenueListScreen";
+import { usePreferencesStore } from "../stores/preferencesStore";
+import TabNavigator from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+
+// Even full pages are transparent modals: Android can lose a covered map's markers and heat.
+const OVER_THE_MAP = {
+  presentation: "transparentModal",
+  animation: "fade",
+  contentStyle: { backgroundColor: COLORS.clear },
+};
+const TITLE = { formatter: () => "Nightlife Heat Map" };
+
+export default function RootNavigator() {
+  const onboarded = usePreferencesStore((state) => state.onboarded);
+  return (
+    <NavigationContainer ref={navigationRef} documentTitle={TITLE}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <FocusLayout>{children}</FocusLayout>}
+      >
+        {onboarded ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        <Stack.Group screenOptions={OVER_THE_MAP}>
+          <Stack.Screen name="Replay" component={OnboardingScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
+          <Stack.Screen name="VenueList" component={VenueListScreen} />
+          <Stack.Screen name="Filters" component={FiltersScreen} />
+          <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Feedback" component={FeedbackScreen} />
+          <Stack.Screen name="ProposeCity" component={ProposeCityScreen} />
+          <Stack.Screen name="CuratorVenues" component={CuratorVenuesScreen} />
+          <Stack.Screen name="VenueForm" component={VenueFormScreen} />
+          <Stack.Screen name="CuratorFeedback" component={CuratorFeedbackScreen} />
+          <Stack.Screen name="CuratorCities" component={CuratorCitiesScreen} />
+          <Stack.Screen name="CandidateForm" component={CandidateFormScreen} />
+          <Stack.Screen name="CuratorProposals" component={CuratorProposalsScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,82 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Switch } from "react-native";
+import { FILTER_GROUPS, NO_FILTERS, chipCounts } from "@nightlife/domain/filters.js";
+import { CLOSED } from "@nightlife/domain/levels.js";
+import ChipGroup from "../../components/ui/ChipGroup";
+import ListRow from "../../components/ui/ListRow";
+import PillButton from "../../components/ui/PillButton";
+import Sheet from "../../components/ui/Sheet";
+import { ClockIcon } from "../../constants/icons";
+import { COLORS } from "../../constants/theme";
+import { frameMatches } from "../../flows/placement";
+import { selectHour, useCityStore } from "../../stores/cityStore";
+import { usePreferencesStore } from "../../stores/preferencesStore";
+
+export default function FiltersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const venues = useCityStore((state) => state.venues);
+  const hour = useCityStore(selectHour);
+  const [draft, setDraft] = useState(usePreferencesStore.getState().filters);
+  const counts = useMemo(
+    () =>
+      venues &&
+      chipCounts(
+        venues.filter((_, row) => !draft.openOnly || hour.readings[row] !== CLOSED),
+        draft,
+      ),
+    [venues, hour, draft],
+  );
+
+  function apply() {
+    usePreferencesStore.setState({ filters: draft });
+    frameMatches({ onlyIfLost: true });
+    navigation.goBack();
+  }
+
+  const setOpenOnly = (openOnly) => setDraft({ ...draft, openOnly });
+  const footer = (
+    <>
+      <PillButton
+        tone="neutral"
+        label={t("filters.reset")}
+        style={styles.button}
+        onPress={() => setDraft(NO_FILTERS)}
+      />
+      <PillButton label={t("filters.apply")} style={styles.button} onPress={apply} />
+    </>
+  );
+  return (
+    <Sheet title={t("filters.title")} footer={footer}>
+      <ListRow
+        icon={ClockIcon}
+        title={t("filters.openOnly")}
+        action={
+          <Switch
+            aria-label={t("filters.openOnly")}
+            value={draft.openOnly}
+            trackColor={{ true: COLORS.brand, false: COLORS.outline }}
+            thumbColor={COLORS.card}
+            onValueChange={setOpenOnly}
+          />
+        }
+      />
+      {FILTER_GROUPS.map(({ key, field, values }) => (
+        <ChipGroup
+          key={key}
+          multiple
+          label={t(`traitGroups.${field}`)}
+          options={values.map((value) => ({
+            value,
+            label: t(`${field}.${value}`),
+            count: counts?.[key][value],
+          }))}
+          value={draft[key]}
+          onChange={(chosen) => setDraft({ ...draft, [key]: chosen })}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

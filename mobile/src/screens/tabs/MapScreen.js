@@ -1,0 +1,119 @@
+import { useCallback, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { cityAt } from "@nightlife/domain/geo.js";
+import { cameraIntoCluster } from "@nightlife/domain/scene/camera.js";
+import { formatClock } from "@nightlife/domain/time.js";
+import BusiestStrip from "../../components/map/BusiestStrip";
+import MapCanvas from "../../components/map/MapCanvas";
+import MapControls from "../../components/map/MapControls";
+import MapNotice from "../../components/map/MapNotice";
+import RowsSkeleton from "../../components/skeletons/RowsSkeleton";
+import HourWheel from "../../components/wheel/HourWheel";
+import { COLORS, GUTTER, MAP_COLORS, RADII } from "../../constants/theme";
+import { useMapNotice } from "../../hooks/useMapNotice";
+import { useScene } from "../../hooks/useScene";
+import { openScreen } from "../../lib/navigation";
+import { followMap, moveCamera, useCameraStore } from "../../stores/cameraStore";
+import { selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
+import { chooseStep, selectStep, selectTable, useCityStore } from "../../stores/cityStore";
+import { selectPosition, useLocationStore } from "../../stores/locationStore";
+
+const openVenue = (venue) => openScreen("VenueDetail", { venue });
+
+export default function MapScreen() {
+  const { t } = useTranslation();
+  const [size, setSize] = useState(null);
+  const city = useCityStore((state) => state.city);
+  const step = useCityStore(selectStep);
+  const move = useCameraStore((state) => state.move);
+  const cities = useCatalogueStore(selectLiveCities);
+  const position = useLocationStore(selectPosition);
+  const searched = useLocationStore((state) => state.searched);
+  const view = useScene(size, position);
+  const { wheel, camera, scene, areaScores } = view;
+  const cityInView = camera && cityAt(camera, cities);
+  const needsCity = !city && searched && cities.length > 0;
+  const notice = useMapNotice({ ...view, city, cityInView, needsCity });
+
+  useEffect(() => {
+    if (needsCity) openScreen("CityPicker");
+  }, [needsCity]);
+
+  const openCluster = useCallback(
+    (rows) => {
+      const table = selectTable(useCityStore.getState());
+      const closer = cameraIntoCluster(table, rows, {
+        ...useCameraStore.getState().camera,
+        ...size,
+      });
+      if (closer) moveCamera(closer);
+      else if (rows.length === 1) openVenue(table.venues[rows[0]]);
+      else openScreen("VenueList", { ids: Array.from(rows, (row) => table.venues[row].id) });
+    },
+    [size],
+  );
+
+  const hours = areaScores?.map((score, index) => ({
+    score,
+    label: index === 0 ? t("wheel.now") : formatClock(wheel[index].start, city.timezone),
+  }));
+  const peakStep = areaScores?.indexOf(Math.max(...areaScores));
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setSize({ width: layout.width, height: layout.height });
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.map} onLayout={measure}>
+        {move && size && (
+          <MapCanvas
+            scene={scene}
+            move={move}
+            size={size}
+            userPosition={position}
+            onCameraChange={followMap}
+            onPinPress={openVenue}
+            onClusterPress={openCluster}
+          />
+        )}
+        <MapControls city={cityInView && city} forecast={step > 0} />
+      </View>
+      <View style={styles.dock}>
+        <View style={styles.summary}>
+          {notice && <MapNotice {...notice} />}
+          {!notice && scene && (
+            <BusiestStrip
+              busiest={scene.busiest}
+              position={position}
+              peak={peakStep > 0 ? t("map.peakAt", { time: hours[peakStep].label }) : null}
+            />
+          )}
+          {!notice && !scene && (
+            <View style={styles.loading}>
+              <RowsSkeleton across />
+            </View>
+          )}
+        </View>
+        <View style={styles.wheel}>
+          {hours && <HourWheel hours={hours} step={step} onChange={chooseStep} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: MAP_COLORS.land },
+  map: { flex: 1, overflow: "hidden" },
+  dock: {
+    gap: 8,
+    paddingTop: 12,
+    paddingBottom: 16,
+    backgroundColor: COLORS.card,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  summary: { minHeight: 78, justifyContent: "center" },
+  loading: { paddingLeft: GUTTER },
+  wheel: { height: 66 },
+});
