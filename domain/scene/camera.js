@@ -6,11 +6,17 @@ export const MAX_ZOOM = 19;
 export const WALKING_ZOOM = 14;
 const WIDEST_OPENING_ZOOM = 10;
 const VENUES_TO_OPEN_ON = 8;
+const OPENING_SHARE = 0.85;
 const CLOSEST_FRAMING_ZOOM = 16;
 // Framed venues stay clear of the controls that float over the map's edges.
 const FRAME_SHARE = 0.62;
 // Pins closer than this, in points, hide each other.
 const PIN_SPACING = 24;
+// The phone's zoom is derived from its region, and can fall just short of a whole number.
+const ZOOM_TOLERANCE = 0.01;
+
+/** The whole zoom by which venues are clustered and heat is thinned. */
+export const zoomLevelOf = ({ zoom }) => Math.floor(zoom + ZOOM_TOLERANCE);
 
 /** The world's width in points. */
 export const worldSize = (zoom) => 256 * 2 ** zoom;
@@ -31,7 +37,7 @@ export function boundsOf(view, margin = 0) {
 export function cameraAround(point, table, rows, size) {
   const [x, y] = [worldX(point.lon), worldY(point.lat)];
   const zooms = Float64Array.from(rows, (row) =>
-    zoomToFit(2 * Math.abs(table.x[row] - x), 2 * Math.abs(table.y[row] - y), size, 0.85),
+    zoomToFit(2 * Math.abs(table.x[row] - x), 2 * Math.abs(table.y[row] - y), size, OPENING_SHARE),
   ).sort();
   const fitting = zooms[Math.max(0, zooms.length - VENUES_TO_OPEN_ON)] ?? WIDEST_OPENING_ZOOM;
   const zoom = Math.max(WIDEST_OPENING_ZOOM, Math.min(WALKING_ZOOM, fitting));
@@ -61,7 +67,10 @@ export function cameraIntoCluster(table, rows, view) {
   const tooTight = Math.max(width, height) * worldSize(MAX_ZOOM) < PIN_SPACING;
   if (tooTight || view.zoom > MAX_ZOOM - 0.1) return null;
   const fitting = Math.min(zoomToFit(width, height, view, FRAME_SHARE), view.zoom + 3);
-  return { ...centre, zoom: Math.min(MAX_ZOOM, Math.max(view.zoom + 1, fitting)) };
+  // A whole zoom closer if its venues still fit, and always far enough to be clustered anew.
+  const step = Math.min(view.zoom + 1, zoomToFit(width, height, view, OPENING_SHARE));
+  const zoom = Math.max(zoomLevelOf(view) + 1, step, fitting);
+  return { ...centre, zoom: Math.min(MAX_ZOOM, zoom) };
 }
 
 function zoomToFit(width, height, size, share) {

@@ -1,8 +1,7 @@
 import { latOfWorldY, lonOfWorldX, worldX, worldY } from "../geo.js";
-import { boundsOf } from "./camera.js";
+import { boundsOf, worldSize, zoomLevelOf } from "./camera.js";
+import { CLUSTER_RADIUS } from "./selection.js";
 
-// The phone's zoom is derived from its region, and can fall just short of a whole number.
-const ZOOM_TOLERANCE = 0.01;
 const HEAT_MARGIN = 0.5;
 const CLUSTER_MARGIN = 0.1;
 
@@ -26,7 +25,7 @@ export function frameView(selection, view, userPosition) {
     if (rowX >= left && rowX <= right && rowY >= top && rowY <= bottom) inView[inViewCount++] = row;
   }
 
-  const zoomLevel = Math.floor(view.zoom + ZOOM_TOLERANCE);
+  const zoomLevel = zoomLevelOf(view);
   const origin = userPosition ?? view;
   return {
     selection,
@@ -54,14 +53,30 @@ export function isAnythingOpen({ inView }, { readings }) {
   return inView.some((row) => readings[row] >= 0);
 }
 
-function groupsInView({ clusters, nextMember }, view, zoomLevel) {
-  const { left, right, top, bottom } = boundsOf(view, CLUSTER_MARGIN);
-  const box = [lonOfWorldX(left), latOfWorldY(bottom), lonOfWorldX(right), latOfWorldY(top)];
-  return clusters.getClusters(box, zoomLevel).map(({ properties, geometry }) => {
+// The clusters centred in or just around the view, and those further out with a venue in it.
+function groupsInView({ table, clusters, nextMember }, view, zoomLevel) {
+  const bounds = boundsOf(view);
+  const around = boundsOf(view, CLUSTER_MARGIN);
+  // Each zoom merges clusters of the one below, so their radii add up to twice the last.
+  const reach = (2 * CLUSTER_RADIUS) / worldSize(zoomLevel);
+  const box = [
+    lonOfWorldX(bounds.left - reach),
+    latOfWorldY(bounds.bottom + reach),
+    lonOfWorldX(bounds.right + reach),
+    latOfWorldY(bounds.top - reach),
+  ];
+  return clusters.getClusters(box, zoomLevel).flatMap(({ properties, geometry }) => {
     const count = properties.point_count ?? 1;
     const members = new Int32Array(count);
     for (let i = 0, row = properties.first; i < count; i++, row = nextMember[row]) members[i] = row;
     const [lon, lat] = geometry.coordinates;
-    return { lat, lon, members, place: `${lat.toFixed(6)},${lon.toFixed(6)}` };
+    const shows =
+      holds(around, worldX(lon), worldY(lat)) ||
+      members.some((row) => holds(bounds, table.x[row], table.y[row]));
+    return shows ? [{ lat, lon, members, place: `${lat.toFixed(6)},${lon.toFixed(6)}` }] : [];
   });
+}
+
+function holds({ left, right, top, bottom }, x, y) {
+  return x >= left && x <= right && y >= top && y <= bottom;
 }

@@ -2,6 +2,9 @@ import Supercluster from "supercluster";
 import { activeFilterCount, traitTest } from "../filters.js";
 import { MAX_ZOOM, MIN_ZOOM } from "./camera.js";
 
+/** In points on screen, at a whole zoom. */
+export const CLUSTER_RADIUS = 60;
+
 /**
  * The venues that pass the trait filters, with their cluster index. This is the scene's one slow
  * step, so nothing in it may depend on the hour or the camera.
@@ -22,7 +25,7 @@ export function selectVenues(table, traitFilters) {
   // Merging chains the members together, so a cluster lists them without searching its subtree.
   const nextMember = new Int32Array(table.venues.length);
   const clusters = new Supercluster({
-    radius: 60,
+    radius: CLUSTER_RADIUS,
     extent: 256,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,

@@ -1,0 +1,126 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { NO_FILTERS, activeFilterCount } from "../filters.js";
+import { moveBy } from "../geo.js";
+import { CLOSED, bandOf } from "../levels.js";
+import { areaScore, frameView, isAnythingOpen } from "../scene/frame.js";
+import { sceneAt } from "../scene/scene.js";
+import { selectVenues } from "../scene/selection.js";
+import { buildVenueTable } from "../scene/venueTable.js";
+import { CENTRE, CITY, PHONE, inventCity } from "./inventedCity.js";
+import { forAll } from "./properties.js";
+import { anyCase, isInView, pointsApart, stage } from "./sceneCases.js";
+
+const idsOf = (spots) => spots.map(({ venue }) => venue.id);
+const shownOf = (passing, { openOnly }) =>
+  passing.filter(({ reading }) => !openOnly || reading !== CLOSED);
+
+// Pubs a few metres apart, all in view, the first `closed` of them closed.
+function sceneOfStreet(size, zoom, { filters = NO_FILTERS, closed = 0 } = {}) {
+  const venues = inventCity(size, 1).venues.map((venue, n) => ({
+    ...venue,
+    ...moveBy(CENTRE, n / 10, 0),
+    kind: "pub",
+  }));
+  const selection = selectVenues(buildVenueTable(venues, CITY), filters);
+  const readings = new Int8Array(size).fill(50).fill(CLOSED, 0, closed);
+  const frame = frameView(selection, { ...CENTRE, ...PHONE, zoom }, null);
+  return sceneAt(frame, { readings, reportCounts: new Uint16Array(size) }, filters.openOnly);
+}
+
+test("200 venues in view are pins, and 201 are clusters at any zoom", () => {
+  assert.equal(sceneOfStreet(200, 17).pins.length, 200);
+  for (const zoom of [12, 15, 19]) assert.deepEqual(sceneOfStreet(201, zoom).pins, []);
+  const filters = { ...NO_FILTERS, openOnly: true };
+  assert.equal(sceneOfStreet(201, 17, { filters, closed: 1 }).pins.length, 200);
+});
+
+test("pins start at zoom 15, give or take the phone's rounding", () => {
+  assert.equal(sceneOfStreet(50, 14.995).pins.length, 50);
+  assert.equal(sceneOfStreet(50, 14.9).pins.length, 0);
+});
+
+test("20 matches of a filter are pins at any zoom", () => {
+  const filters = { ...NO_FILTERS, kinds: ["pub"] };
+  assert.equal(sceneOfStreet(20, 10, { filters }).pins.length, 20);
+  assert.equal(sceneOfStreet(21, 10, { filters }).pins.length, 0);
+  assert.equal(sceneOfStreet(20, 10).pins.length, 0);
+});
+
+test("the counts and the kind of marker follow the rules", () => {
+  forAll(anyCase, (given) => {
+    const { view, passing, scene } = stage(given);
+    const shown = shownOf(passing, given.filters);
+    const inView = shown.filter(({ venue }) => isInView(venue, view));
+    const fewMatches = activeFilterCount(given.filters) > 0 && shown.length <= 20;
+    assert.deepEqual(
+      [scene.matchCount, scene.inViewCount, scene.fewMatches],
+      [shown.length, inView.length, fewMatches],
+    );
+    if (inView.length > 200) {
+      assert.deepEqual(scene.pins, []);
+    } else if (fewMatches || view.zoom >= 15) {
+      assert.deepEqual(idsOf(scene.pins), idsOf(inView).sort());
+      assert.deepEqual(scene.clusters, []);
+    } else {
+      assert.ok(scene.clusters.every(({ rows }) => rows.length > 1));
+    }
+  });
+});
+
+test("markers hold every shown venue in view, once, and no other", () => {
+  forAll(anyCase, (given) => {
+    const { table, view, passing, scene } = stage(given);
+    const shown = shownOf(passing, given.filters);
+    const allowed = new Set(shown.map(({ row }) => row));
+    const held = [
+      ...scene.pins.map(({ venue }) => table.rowById.get(venue.id)),
+      ...scene.clusters.flatMap(({ rows }) => [...rows]),
+    ];
+    const heldOnce = new Set(held);
+    assert.equal(heldOnce.size, held.length);
+    assert.ok(held.every((row) => allowed.has(row)));
+    const missing = shown.filter(({ venue, row }) => isInView(venue, view) && !heldOnce.has(row));
+    assert.deepEqual(idsOf(missing), []);
+  });
+});
+
+test("a cluster takes its busiest venue's band, and keys are distinct and in order", () => {
+  forAll(anyCase, (given) => {
+    const { hour, scene } = stage(given);
+    for (const { rows, band } of scene.clusters) {
+      assert.equal(band, bandOf(Math.max(...[...rows].map((row) => hour.readings[row]))));
+    }
+    for (const markers of [scene.pins, scene.clusters]) {
+      const keys = markers.map(({ key }) => key);
+      assert.deepEqual(keys, [...new Set(keys)].sort());
+    }
+  });
+});
+
+test("the busiest list ranks by score, then live before forecast, then distance", () => {
+  forAll(anyCase, (given) => {
+    const { view, passing, scene } = stage(given);
+    const away = ({ venue }) => Math.hypot(...pointsApart(venue, given.user ?? view, 15));
+    const expected = passing
+      .filter(({ venue, reading }) => reading >= 0 && isInView(venue, view))
+      .sort(
+        (a, b) =>
+          b.reading - a.reading ||
+          Math.sign(b.reportCount) - Math.sign(a.reportCount) ||
+          away(a) - away(b),
+      );
+    assert.deepEqual(idsOf(scene.busiest), idsOf(expected.slice(0, 8)));
+  });
+});
+
+test("the area's score is the mean of the venues in view, closed ones counting as 0", () => {
+  forAll(anyCase, (given) => {
+    const { view, frame, hour, passing } = stage(given);
+    const readings = passing.filter(({ venue }) => isInView(venue, view)).map((at) => at.reading);
+    const open = readings.filter((reading) => reading >= 0);
+    const total = open.reduce((sum, reading) => sum + reading, 0);
+    assert.equal(areaScore(frame, hour), Math.round(total / readings.length) || 0);
+    assert.equal(isAnythingOpen(frame, hour), open.length > 0);
+  });
+});
