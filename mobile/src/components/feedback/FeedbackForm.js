@@ -1,0 +1,68 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { FEEDBACK_CATEGORIES, feedbackInput } from "@nightlife/domain/inputs.js";
+import { notify } from "../../lib/notify";
+import { feedbackService } from "../../services/feedbackService";
+import { failureText } from "../../utils/failureText";
+import Callout from "../ui/Callout";
+import Card from "../ui/Card";
+import ChipGroup from "../ui/ChipGroup";
+import DiscardGuard from "../ui/DiscardGuard";
+import FormField from "../ui/FormField";
+import PillButton from "../ui/PillButton";
+import VenuePicker from "./VenuePicker";
+
+export default function FeedbackForm({ initialVenue = null, onSent }) {
+  const { t } = useTranslation();
+  const [venue, setVenue] = useState(initialVenue);
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(feedbackInput),
+    defaultValues: { category: initialVenue ? "venue_wrong" : "idea", text: "" },
+  });
+  const { field: category } = useController({ control, name: "category" });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (feedback) => feedbackService.send({ ...feedback, venueId: venue?.id }),
+    onSuccess() {
+      reset();
+      setVenue(initialVenue);
+      Keyboard.dismiss();
+      notify.success(t("feedback.sent"));
+      onSent();
+    },
+  });
+  const categories = FEEDBACK_CATEGORIES.map((value) => ({
+    value,
+    label: t(`feedback.categories.${value}`),
+  }));
+
+  return (
+    <Card>
+      <ChipGroup
+        label={t("feedback.category")}
+        options={categories}
+        value={category.value}
+        onChange={category.onChange}
+      />
+      <FormField
+        control={control}
+        name="text"
+        label={t("feedback.message")}
+        hint={t("feedback.messageHint")}
+        errorText={t("feedback.messageError")}
+        multiline
+      />
+      <VenuePicker venue={venue} onChange={setVenue} />
+      {error && <Callout text={failureText(error)} />}
+      <PillButton
+        label={t("feedback.submit")}
+        busy={isPending}
+        onPress={handleSubmit((feedback) => mutate(feedback))}
+      />
+      <DiscardGuard when={Boolean(formState.dirtyFields.text)} />
+    </Card>
+  );
+}

@@ -1,0 +1,115 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { LOCALES } from "@nightlife/domain/inputs.js";
+import DeleteAccountRow from "../../components/profile/DeleteAccountRow";
+import LinkRow from "../../components/ui/LinkRow";
+import Callout from "../../components/ui/Callout";
+import Card from "../../components/ui/Card";
+import ChipGroup from "../../components/ui/ChipGroup";
+import ListRow from "../../components/ui/ListRow";
+import Page from "../../components/ui/Page";
+import PillButton from "../../components/ui/PillButton";
+import Typography from "../../components/ui/Typography";
+import {
+  Building2Icon,
+  InboxIcon,
+  LightbulbIcon,
+  LogInIcon,
+  LogOutIcon,
+  MapPinIcon,
+  MessageSquareIcon,
+  RotateCcwIcon,
+  UserIcon,
+} from "../../constants/icons";
+import { GUTTER, TONES } from "../../constants/theme";
+import { asMember, chooseLanguage, signOut } from "../../flows/account";
+import { openScreen } from "../../lib/navigation";
+import { useSessionStore } from "../../stores/sessionStore";
+
+// Each in its own language, so that it can be found from any other.
+const LANGUAGE_NAMES = { en: "English", fr: "Français", uk: "Українська" };
+const LANGUAGES = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const CURATOR_LINKS = [
+  { screen: "CuratorVenues", topic: "venues", icon: MapPinIcon },
+  { screen: "CuratorFeedback", topic: "inbox", icon: InboxIcon },
+  { screen: "CuratorCities", topic: "candidates", icon: Building2Icon },
+  { screen: "CuratorProposals", topic: "proposals", icon: LightbulbIcon },
+];
+
+export default function ProfileScreen() {
+  const { t, i18n } = useTranslation();
+  const user = useSessionStore((state) => state.user);
+  const expired = useSessionStore((state) => state.expired);
+  return (
+    <Page tab title={t("tabs.Profile")}>
+      <ScrollView contentContainerStyle={styles.content}>
+        {user ? (
+          <Card>
+            <ListRow icon={UserIcon} title={user.displayName} detail={user.email} />
+          </Card>
+        ) : (
+          <Card>
+            {expired && <Callout tone="caution" text={t("profile.expired")} />}
+            <ListRow icon={UserIcon} title={t("profile.guest")} detail={t("auth.why")} />
+            <PillButton
+              icon={LogInIcon}
+              label={t("auth.signIn.submit")}
+              onPress={() => openScreen("SignIn")}
+            />
+          </Card>
+        )}
+        {user?.role === "curator" && (
+          <Card style={styles.rows}>
+            <Typography variant="label" role="heading">
+              {t("profile.curator.title")}
+            </Typography>
+            {CURATOR_LINKS.map(({ screen, topic, icon }) => (
+              <LinkRow
+                key={screen}
+                icon={icon}
+                title={t(`profile.curator.${topic}`)}
+                onPress={() => openScreen(screen)}
+              />
+            ))}
+          </Card>
+        )}
+        <Card>
+          <ChipGroup
+            label={t("profile.language")}
+            options={LANGUAGES}
+            value={i18n.language}
+            onChange={chooseLanguage}
+          />
+        </Card>
+        <Card style={styles.rows}>
+          <LinkRow
+            icon={MessageSquareIcon}
+            title={t("feedback.title")}
+            onPress={() => asMember(() => openScreen("Feedback"))}
+          />
+          <LinkRow
+            icon={RotateCcwIcon}
+            title={t("profile.replay")}
+            onPress={() => openScreen("Replay")}
+          />
+        </Card>
+        {user && (
+          <Card style={styles.rows}>
+            <ListRow
+              icon={LogOutIcon}
+              colors={TONES.neutral}
+              title={t("profile.signOut")}
+              onPress={signOut}
+            />
+            <DeleteAccountRow />
+          </Card>
+        )}
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER, paddingBottom: 32, gap: 12 },
+  rows: { gap: 4, paddingVertical: 12 },
+});
