@@ -8,7 +8,7 @@ export default function ScoreDisc({ reading, size = 36 }) {
     <View
       style={[styles.disc, { width: size, height: size, borderColor: fill, backgroundColor: tint }]}
     >
-      <Text allowFontScaling={false} style={[styles.score, { color: text, fontSize: size * 0.39 }]}>
+      <Text allowFontScaling={false} style={[styles.score, { color: text, fontSize: size * 0.36 }]}>
         {reading < 0 ? "–" : reading}
       </Text>
     </View>

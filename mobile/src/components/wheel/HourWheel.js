@@ -12,10 +12,13 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { COLORS, RADII } from "../../constants/theme";
+import CityTime from "./CityTime";
 import { LAST_STEP, clampStep, stepsAtOffset } from "./geometry";
 import WheelHour from "./WheelHour";
 
 const DRAG_PER_STEP = 52;
+// Bars are drawn against the night's peak, but a quiet night must still look low.
+const LOWEST_PEAK = 45;
 const COAST_SECONDS = 0.16;
 const SETTLE = { duration: 320, easing: Easing.out(Easing.cubic) };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -29,7 +32,7 @@ const NUDGES = {
 };
 
 /** `hours` holds a { label, score } per step; `score` is how busy the area in view will be. */
-export default function HourWheel({ hours, step, onChange }) {
+export default function HourWheel({ hours, step, cityTime, onChange }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const position = useSharedValue(step);
@@ -76,6 +79,7 @@ export default function HourWheel({ hours, step, onChange }) {
   const tap = Gesture.Tap().onEnd(({ x }) =>
     settleOn(position.get() + stepsAtOffset(x - width / 2)),
   );
+  const tallest = Math.max(LOWEST_PEAK, ...hours.map(({ score }) => score));
   const nudge = (name) => name in NUDGES && onChange(clampStep(step + NUDGES[name]));
 
   return (
@@ -95,8 +99,16 @@ export default function HourWheel({ hours, step, onChange }) {
         style={styles.wheel}
       >
         <View style={styles.window} />
+        <CityTime text={cityTime} position={position} />
         {hours.map(({ label, score }, index) => (
-          <WheelHour key={index} index={index} label={label} score={score} position={position} />
+          <WheelHour
+            key={index}
+            index={index}
+            label={label}
+            score={score}
+            fullness={score / tallest}
+            position={position}
+          />
         ))}
       </View>
     </GestureDetector>

@@ -6,9 +6,9 @@ import { bandOf } from "@nightlife/domain/levels.js";
 import { BAND_COLORS, COLORS, FONTS, RADII } from "../../constants/theme";
 import { offsetOfSteps } from "./geometry";
 
-const TALLEST_BAR = 28;
+const TALLEST_BAR = 24;
 
-function WheelHour({ index, label, score, position }) {
+function WheelHour({ index, label, score, fullness, position }) {
   const { i18n } = useTranslation();
   const place = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetOfSteps(index - position.get()) }],
@@ -21,7 +21,7 @@ function WheelHour({ index, label, score, position }) {
     };
   });
   const bar = {
-    height: 3 + (score / 100) * TALLEST_BAR,
+    height: 3 + fullness * TALLEST_BAR,
     backgroundColor: score > 0 ? BAND_COLORS[bandOf(score)].fill : COLORS.border,
   };
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { cityAt } from "@nightlife/domain/geo.js";
 import { cameraIntoCluster } from "@nightlife/domain/scene/camera.js";
-import { formatClock } from "@nightlife/domain/time.js";
+import { formatClock, weekdayOf } from "@nightlife/domain/time.js";
 import BusiestStrip from "../../components/map/BusiestStrip";
 import MapCanvas from "../../components/map/MapCanvas";
 import MapControls from "../../components/map/MapControls";
@@ -26,6 +26,7 @@ export default function MapScreen() {
   const [size, setSize] = useState(null);
   const city = useCityStore((state) => state.city);
   const step = useCityStore(selectStep);
+  const minute = useCityStore((state) => state.minute);
   const move = useCameraStore((state) => state.move);
   const cities = useCatalogueStore(selectLiveCities);
   const position = useLocationStore(selectPosition);
@@ -58,6 +59,9 @@ export default function MapScreen() {
     score,
     label: index === 0 ? t("wheel.now") : formatClock(wheel[index].start, city.timezone),
   }));
+  const cityTime =
+    city &&
+    `${t(`weekdays.${weekdayOf(minute, city.timezone)}`)}\n${formatClock(minute, city.timezone)}`;
   const peakStep = areaScores?.indexOf(Math.max(...areaScores));
   const measure = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setSize({ width: layout.width, height: layout.height });
@@ -95,7 +99,9 @@ export default function MapScreen() {
           )}
         </View>
         <View style={styles.wheel}>
-          {hours && <HourWheel hours={hours} step={step} onChange={chooseStep} />}
+          {hours && (
+            <HourWheel hours={hours} step={step} cityTime={cityTime} onChange={chooseStep} />
+          )}
         </View>
       </View>
     </View>
