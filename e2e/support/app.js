@@ -1,21 +1,12 @@
 import assert from "node:assert/strict";
-import { existsSync } from "node:fs";
-import path from "node:path";
 import { after, test } from "node:test";
 import axe from "axe-core";
-import { chromium } from "playwright-core";
 import { BASTILLE } from "../../server/test/support/server.js";
+import { executablePath, launchChromium } from "./chromium.js";
 
 export const LARGE_PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 
-const executablePath =
-  process.env.CHROMIUM ??
-  process.env.PATH.split(path.delimiter)
-    .flatMap((folder) =>
-      ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)),
-    )
-    .find(existsSync);
 if (!executablePath && process.env.CI) throw new Error("Chromium is not installed");
 
 let launching;
@@ -37,7 +28,7 @@ export async function openApp(
   server,
   { position = BASTILLE, user, language = "en", viewport = LARGE_PHONE, fresh } = {},
 ) {
-  launching ??= chromium.launch({ executablePath, args: ["--enable-unsafe-swiftshader"] });
+  launching ??= launchChromium();
   const context = await (
     await launching
   ).newContext({

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLORS, RADII } from "../../constants/theme";
 import { openScreen } from "../../lib/navigation";
-import { joined, levelText, pinLabel, sourceText } from "../../utils/wording";
+import { joined, levelText } from "../../utils/wording";
 import Tappable from "../ui/Tappable";
 import Typography from "../ui/Typography";
 import ScoreDisc from "../venue/ScoreDisc";
@@ -13,7 +13,6 @@ function BusiestCard({ venue, reading, reportCount, distance }) {
   const live = reportCount > 0;
   return (
     <Tappable
-      aria-label={joined(pinLabel(venue, reading), sourceText(reportCount), distance)}
       style={[styles.card, live && styles.live]}
       onPress={() => openScreen("VenueDetail", { venue })}
     >

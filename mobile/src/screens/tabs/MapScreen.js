@@ -21,7 +21,7 @@ import { selectPosition, useLocationStore } from "../../stores/locationStore";
 
 const openVenue = (venue) => openScreen("VenueDetail", { venue });
 
-export default function MapScreen() {
+export default function MapScreen({ navigation }) {
   const { t } = useTranslation();
   const [size, setSize] = useState(null);
   const city = useCityStore((state) => state.city);
@@ -38,8 +38,8 @@ export default function MapScreen() {
   const notice = useMapNotice({ ...view, city, cityInView, needsCity });
 
   useEffect(() => {
-    if (needsCity) openScreen("CityPicker");
-  }, [needsCity]);
+    if (needsCity) navigation.navigate("CityPicker");
+  }, [needsCity, navigation]);
 
   const openCluster = useCallback(
     (rows) => {
