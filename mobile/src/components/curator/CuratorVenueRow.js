@@ -1,18 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ArchiveIcon, ChevronRightIcon, MapPinIcon } from "../../constants/icons";
-import { COLORS, TONES } from "../../constants/theme";
+import { ArchiveIcon, MapPinIcon } from "../../constants/icons";
+import { TONES } from "../../constants/theme";
 import { openScreen } from "../../lib/navigation";
 import { joined } from "../../utils/wording";
 import Card from "../ui/Card";
-import ListRow from "../ui/ListRow";
+import LinkRow from "../ui/LinkRow";
 
 export default function CuratorVenueRow({ venue }) {
   const { t } = useTranslation();
   const archived = venue.status === "archived";
   return (
     <Card style={styles.card}>
-      <ListRow
+      <LinkRow
         icon={archived ? ArchiveIcon : MapPinIcon}
         colors={archived ? TONES.neutral : TONES.brand}
         title={venue.name}
@@ -21,7 +21,6 @@ export default function CuratorVenueRow({ venue }) {
           t(`kind.${venue.kind}`),
           venue.address,
         )}
-        trailing={<ChevronRightIcon size={18} color={COLORS.muted} />}
         onPress={() => openScreen("VenueForm", { cityId: venue.cityId, venue })}
       />
     </Card>

@@ -2,11 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/ui/Card";
 import CardList from "../../components/ui/CardList";
-import ListRow from "../../components/ui/ListRow";
+import LinkRow from "../../components/ui/LinkRow";
 import Page from "../../components/ui/Page";
 import RoundButton from "../../components/ui/RoundButton";
-import { ChevronRightIcon, PlusIcon, VoteIcon } from "../../constants/icons";
-import { COLORS } from "../../constants/theme";
+import { PlusIcon, VoteIcon } from "../../constants/icons";
 import { refreshMap } from "../../flows/refresh";
 import { selectCandidates, useCatalogueStore } from "../../stores/catalogueStore";
 import { joined } from "../../utils/wording";
@@ -31,15 +30,13 @@ export default function CuratorCitiesScreen({ navigation }) {
         data={candidates}
         renderItem={({ item: city }) => (
           <Card>
-            <ListRow
+            <LinkRow
               icon={VoteIcon}
               title={city.name}
-              detail={joined(
-                t("curator.cities.votes", { count: city.voteCount }),
-                city.country,
+              detail={[
+                joined(city.country, t("curator.cities.votes", { count: city.voteCount })),
                 t("curator.cities.id", { id: city.id }),
-              )}
-              trailing={<ChevronRightIcon size={18} color={COLORS.muted} />}
+              ].join("\n")}
               onPress={() => navigation.navigate("CandidateForm", { city })}
             />
           </Card>
