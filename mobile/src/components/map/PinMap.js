@@ -17,9 +17,13 @@ export default function PinMap({ point, centre, onChange }) {
   const [placed, setPlaced] = useState(null);
   const { lat, lon } = point ?? centre;
   const zoom = point ? STREET_ZOOM : CITY_ZOOM;
-  // The map follows a point from elsewhere, but stays still under the finger that placed one.
-  const isOwn = Boolean(point && placed) && metresBetween(point, placed) < SAME_PLACE_M;
   const target = useMemo(() => ({ lat, lon, zoom }), [lat, lon, zoom]);
+  const [view, setView] = useState({ target, move: target });
+  // The map follows a point from elsewhere, but stays still under the finger that placed one.
+  if (view.target !== target) {
+    const isOwn = point && placed && metresBetween(point, placed) < SAME_PLACE_M;
+    setView({ target, move: isOwn ? view.move : target });
+  }
 
   function place({ nativeEvent: { action, coordinate } }) {
     // Android reports a tap on the pin as a tap on the map too.
@@ -30,7 +34,7 @@ export default function PinMap({ point, centre, onChange }) {
 
   return (
     <View style={styles.frame}>
-      <GoogleMap move={isOwn ? null : target} onPress={place}>
+      <GoogleMap move={view.move} onPress={place}>
         {point && (
           <Marker
             draggable

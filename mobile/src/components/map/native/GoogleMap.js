@@ -24,7 +24,7 @@ export default function GoogleMap({ move, ...mapProps }) {
 
   // The map drops moves until it is ready, so the latest one waits.
   useEffect(() => {
-    if (!isReady || !move || move === lastMove.current) return;
+    if (!isReady || move === lastMove.current) return;
     lastMove.current = move;
     map.current.animateCamera(nativeCameraOf(move), { duration: MOVE_MS });
   }, [isReady, move]);
