@@ -1,0 +1,77 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { HOUR_MS, WHEEL_STEPS } from "@nightlife/domain/time.js";
+import { cityCache } from "../src/lib/cityCache";
+import { venuesOnGrid } from "./support/venues";
+
+const NOW = Date.parse("2026-06-05T20:00:00Z");
+const venues = venuesOnGrid(600);
+const hours = Array.from({ length: WHEEL_STEPS }, (_, step) => new Date(NOW + step * HOUR_MS));
+const scores = {
+  hourStarts: hours.map((hour) => hour.toISOString()),
+  forecasts: { v0000: hours.map(() => 40) },
+  ownHistory: {},
+};
+const live = { hourStart: NOW, scores: { v0000: { score: 75, reportCount: 2 } } };
+const keyOf = (name) => `city/1/paris/${name}`;
+
+async function store(cityId) {
+  await cityCache.writeVenues(cityId, venues, "tag");
+  await cityCache.writeScores(cityId, scores);
+  await cityCache.writeLive(cityId, live, NOW);
+}
+
+const fillDisk = () => AsyncStorage.multiSet.mockRejectedValueOnce(new Error("Disk full"));
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await store("paris");
+});
+
+test("a city comes back as it was stored, and another does not", async () => {
+  const city = { venues, venuesTag: "tag", scores, live, updatedAt: NOW };
+  expect(await cityCache.read("paris")).toEqual(city);
+  expect(await cityCache.read("kyiv")).toBeNull();
+});
+
+describe.each(["venues", "venues/0", "venues/500", "scores", "live"])("the record %s", (name) => {
+  test("is needed", async () => {
+    await AsyncStorage.removeItem(keyOf(name));
+    expect(await cityCache.read("paris")).toBeNull();
+  });
+
+  test.each(['{"cut', "null", "7", "[]", "{}"])(
+    "spoils the city when it holds %s",
+    async (text) => {
+      await AsyncStorage.setItem(keyOf(name), text);
+      expect(await cityCache.read("paris")).toBeNull();
+    },
+  );
+});
+
+test.each([
+  ["a part from another write", "venues/500", { stamp: 1 }],
+  ["a venue with no position", "venues/0", { venues: [{ ...venues[0], lat: undefined }] }],
+  ["a short forecast", "scores", { forecasts: { v0000: [40] } }],
+  ["a time that is not one", "live", { updatedAt: "yesterday" }],
+])("%s spoils the city until it is stored again", async (_, name, change) => {
+  const record = JSON.parse(await AsyncStorage.getItem(keyOf(name)));
+  await AsyncStorage.setItem(keyOf(name), JSON.stringify({ ...record, ...change }));
+  expect(await cityCache.read("paris")).toBeNull();
+  await store("paris");
+  expect(await cityCache.read("paris")).not.toBeNull();
+});
+
+test("on a full disk other cities make room", async () => {
+  fillDisk();
+  await store("kyiv");
+  expect(await cityCache.read("paris")).toBeNull();
+  expect(await cityCache.read("kyiv")).not.toBeNull();
+});
+
+test("a city that cannot fit is dropped, and the settings stay", async () => {
+  await AsyncStorage.setItem("preferences", "{}");
+  fillDisk();
+  fillDisk();
+  await cityCache.writeScores("paris", scores);
+  expect(await AsyncStorage.getAllKeys()).toEqual(["preferences"]);
+});
