@@ -1,18 +1,20 @@
-import { useEffect, useMemo } from "react";
+import { useDeferredValue, useEffect, useMemo } from "react";
 import { cameraAround, cameraOnNearest } from "@nightlife/domain/scene/camera.js";
 import { areaScore, frameView } from "@nightlife/domain/scene/frame.js";
 import { FEW_MATCHES, shownRows } from "@nightlife/domain/scene/markers.js";
 import { sceneAt } from "@nightlife/domain/scene/scene.js";
 import { selectVenues } from "@nightlife/domain/scene/selection.js";
 import { moveCamera, useCameraStore } from "../stores/cameraStore";
-import { selectHour, selectTable, selectWheel, useCityStore } from "../stores/cityStore";
+import { selectStep, selectTable, selectWheel, useCityStore } from "../stores/cityStore";
 import { usePreferencesStore } from "../stores/preferencesStore";
 
 /** The scene, in stages that are each redone only when their own inputs change. */
 export function useScene(size, position) {
   const table = useCityStore(selectTable);
   const wheel = useCityStore(selectWheel);
-  const hour = useCityStore(selectHour);
+  // The wheel answers first; the map follows in slices that a newer step can interrupt.
+  const step = useDeferredValue(useCityStore(selectStep));
+  const hour = wheel?.[step];
   const camera = useCameraStore((state) => state.camera);
   const aim = useCameraStore((state) => state.aim);
   const { kinds, musicStyles, dressCodes, clientele, openOnly } = usePreferencesStore(

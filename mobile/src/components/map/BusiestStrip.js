@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER } from "../../constants/theme";
@@ -5,7 +6,7 @@ import { distanceText } from "../../utils/wording";
 import Typography from "../ui/Typography";
 import BusiestCard from "./BusiestCard";
 
-export default function BusiestStrip({ busiest, position, peak }) {
+function BusiestStrip({ busiest, position, peak }) {
   const { t } = useTranslation();
   return (
     <View style={styles.strip}>
@@ -13,7 +14,7 @@ export default function BusiestStrip({ busiest, position, peak }) {
         <Typography variant="label" role="heading">
           {t("map.busiest")}
         </Typography>
-        {peak && <Typography variant="label">{peak}</Typography>}
+        {peak && <Typography variant="label">{t("map.peakAt", { time: peak })}</Typography>}
       </View>
       <ScrollView
         horizontal
@@ -29,6 +30,8 @@ export default function BusiestStrip({ busiest, position, peak }) {
     </View>
   );
 }
+
+export default memo(BusiestStrip);
 
 const styles = StyleSheet.create({
   strip: { gap: 8 },

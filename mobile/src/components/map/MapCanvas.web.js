@@ -1,8 +1,10 @@
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+
 import { bandOf } from "@nightlife/domain/levels.js";
 import { TOUCH_SIZE } from "../../constants/theme";
-import { clusterLabel, pinLabel } from "../../utils/wording";
+
+import { pinLabel } from "../../utils/wording";
 import MapUnavailable from "./MapUnavailable";
 import UserDot from "./UserDot";
 import { drawHeat } from "./web/heatLayer";
@@ -12,14 +14,7 @@ import { cameraOf, toMapCamera, useSketchMap } from "./web/useSketchMap";
 
 const MARKER_MIDDLE = 18;
 
-export default function MapCanvas({
-  scene,
-  move,
-  userPosition,
-  onCameraChange,
-  onPinPress,
-  onClusterPress,
-}) {
+function MapCanvas({ scene, move, userPosition, onCameraChange, onPinPress, onClusterPress }) {
   const { t } = useTranslation();
   const { map, failed, attach } = useSketchMap(move);
   const { pins = [], clusters = [] } = scene ?? {};
@@ -81,16 +76,16 @@ export default function MapCanvas({
               label={pinLabel(venue, reading)}
             />
           ))}
+          {/* Unlike a native marker, these can change in place, so they are keyed by place alone. */}
           {clusters.map(({ key, lat, lon, rows, band }) => (
             <MarkerButton
-              key={key}
+              key={`${lat},${lon}`}
               markerKey={key}
               map={map}
               lat={lat}
               lon={lon}
               band={band}
               count={rows.length}
-              label={clusterLabel(rows.length, band)}
             />
           ))}
         </>
@@ -98,6 +93,8 @@ export default function MapCanvas({
     </div>
   );
 }
+
+export default memo(MapCanvas);
 
 // Markers are drawn small so that the heat shows, so a tap within a thumb's reach of one counts.
 function markerTapped(map, { originalEvent, point }, markers) {

@@ -4,12 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { activeFilterCount } from "@nightlife/domain/filters.js";
-import {
-  ChevronDownIcon,
-  ClockIcon,
-  LocateFixedIcon,
-  SlidersHorizontalIcon,
-} from "../../constants/icons";
+import { ChevronDownIcon, LocateFixedIcon, SlidersHorizontalIcon } from "../../constants/icons";
 import { COLORS, MAP_COLORS, RADII, SHADOWS, TONES, TOUCH_SIZE } from "../../constants/theme";
 import { locateMe } from "../../flows/placement";
 import { openScreen } from "../../lib/navigation";
@@ -22,9 +17,10 @@ import RoundButton from "../ui/RoundButton";
 import Tag from "../ui/Tag";
 import Tappable from "../ui/Tappable";
 import Typography from "../ui/Typography";
+import ForecastBadge from "./ForecastBadge";
 import HeatLegend from "./HeatLegend";
 
-function MapControls({ city, forecast }) {
+function MapControls({ city }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const demo = useCatalogueStore(selectIsDemo);
@@ -82,11 +78,7 @@ function MapControls({ city, forecast }) {
           </Typography>
         ) : null}
       </View>
-      {forecast && (
-        <View style={styles.forecast}>
-          <Tag icon={ClockIcon} label={t("wheel.forecast")} colors={TONES.solid} />
-        </View>
-      )}
+      <ForecastBadge />
     </>
   );
 }
@@ -103,7 +95,6 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: "box-none",
   },
-  forecast: { position: "absolute", left: 12, bottom: 40, pointerEvents: "none" },
   row: { flexDirection: "row", alignItems: "center", gap: 8, pointerEvents: "box-none" },
   city: {
     minHeight: TOUCH_SIZE,

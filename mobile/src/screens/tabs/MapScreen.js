@@ -1,32 +1,30 @@
 import { useCallback, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
+
 import { StyleSheet, View } from "react-native";
 import { cityAt } from "@nightlife/domain/geo.js";
 import { cameraIntoCluster } from "@nightlife/domain/scene/camera.js";
-import { formatClock, weekdayOf } from "@nightlife/domain/time.js";
+import { formatClock } from "@nightlife/domain/time.js";
 import BusiestStrip from "../../components/map/BusiestStrip";
 import MapCanvas from "../../components/map/MapCanvas";
 import MapControls from "../../components/map/MapControls";
 import MapNotice from "../../components/map/MapNotice";
 import RowsSkeleton from "../../components/skeletons/RowsSkeleton";
-import HourWheel from "../../components/wheel/HourWheel";
+import CityWheel from "../../components/wheel/CityWheel";
 import { COLORS, GUTTER, MAP_COLORS, RADII } from "../../constants/theme";
 import { useMapNotice } from "../../hooks/useMapNotice";
 import { useScene } from "../../hooks/useScene";
 import { openScreen } from "../../lib/navigation";
 import { followMap, moveCamera, useCameraStore } from "../../stores/cameraStore";
 import { selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
-import { chooseStep, selectStep, selectTable, useCityStore } from "../../stores/cityStore";
+import { selectTable, useCityStore } from "../../stores/cityStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 
 const openVenue = (venue) => openScreen("VenueDetail", { venue });
 
 export default function MapScreen({ navigation }) {
-  const { t } = useTranslation();
   const [size, setSize] = useState(null);
   const city = useCityStore((state) => state.city);
-  const step = useCityStore(selectStep);
-  const minute = useCityStore((state) => state.minute);
+
   const move = useCameraStore((state) => state.move);
   const cities = useCatalogueStore(selectLiveCities);
   const position = useLocationStore(selectPosition);
@@ -55,14 +53,8 @@ export default function MapScreen({ navigation }) {
     [size],
   );
 
-  const hours = areaScores?.map((score, index) => ({
-    score,
-    label: index === 0 ? t("wheel.now") : formatClock(wheel[index].start, city.timezone),
-  }));
-  const cityTime =
-    city &&
-    `${t(`weekdays.${weekdayOf(minute, city.timezone)}`)}\n${formatClock(minute, city.timezone)}`;
   const peakStep = areaScores?.indexOf(Math.max(...areaScores));
+  const peak = peakStep > 0 ? formatClock(wheel[peakStep].start, city.timezone) : null;
   const measure = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setSize({ width: layout.width, height: layout.height });
 
@@ -80,17 +72,13 @@ export default function MapScreen({ navigation }) {
             onClusterPress={openCluster}
           />
         )}
-        <MapControls city={cityInView && city} forecast={step > 0} />
+        <MapControls city={cityInView && city} />
       </View>
       <View style={styles.dock}>
         <View style={styles.summary}>
           {notice && <MapNotice {...notice} />}
           {!notice && scene && (
-            <BusiestStrip
-              busiest={scene.busiest}
-              position={position}
-              peak={peakStep > 0 ? t("map.peakAt", { time: hours[peakStep].label }) : null}
-            />
+            <BusiestStrip busiest={scene.busiest} position={position} peak={peak} />
           )}
           {!notice && !scene && (
             <View style={styles.loading}>
@@ -99,9 +87,7 @@ export default function MapScreen({ navigation }) {
           )}
         </View>
         <View style={styles.wheel}>
-          {hours && (
-            <HourWheel hours={hours} step={step} cityTime={cityTime} onChange={chooseStep} />
-          )}
+          {areaScores && <CityWheel wheel={wheel} areaScores={areaScores} zone={city.timezone} />}
         </View>
       </View>
     </View>
