@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER } from "../../constants/theme";
@@ -6,8 +6,13 @@ import { distanceText } from "../../utils/wording";
 import Typography from "../ui/Typography";
 import BusiestCard from "./BusiestCard";
 
-function BusiestStrip({ busiest, position, peak }) {
+function BusiestStrip({ busiest, position, peak, camera, hourStart }) {
   const { t } = useTranslation();
+  const scroller = useRef(null);
+  // A new place or hour is a new ranking, to be read from its top. A live update is not.
+  useEffect(() => {
+    scroller.current.scrollTo({ x: 0, animated: false });
+  }, [camera, hourStart]);
   return (
     <View style={styles.strip}>
       <View style={styles.heading}>
@@ -17,6 +22,7 @@ function BusiestStrip({ busiest, position, peak }) {
         {peak && <Typography variant="label">{t("map.peakAt", { time: peak })}</Typography>}
       </View>
       <ScrollView
+        ref={scroller}
         horizontal
         testID="busiest"
         showsHorizontalScrollIndicator={false}

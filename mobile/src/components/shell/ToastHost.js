@@ -11,7 +11,7 @@ import ListRow from "../ui/ListRow";
 const toast = (icon, colors, { isVisible, text1, text2 }) =>
   isVisible && (
     <Card role="alert" style={styles.card}>
-      <ListRow icon={icon} colors={colors} title={text1} detail={text2} />
+      <ListRow icon={icon} colors={colors} title={text1} detail={text2} onPress={Toast.hide} />
     </Card>
   );
 

@@ -78,7 +78,13 @@ export default function MapScreen({ navigation }) {
         <View style={styles.summary}>
           {notice && <MapNotice {...notice} />}
           {!notice && scene && (
-            <BusiestStrip busiest={scene.busiest} position={position} peak={peak} />
+            <BusiestStrip
+              busiest={scene.busiest}
+              position={position}
+              peak={peak}
+              camera={camera}
+              hourStart={view.hour.start}
+            />
           )}
           {!notice && !scene && (
             <View style={styles.loading}>
