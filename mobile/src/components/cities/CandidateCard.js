@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CircleCheckIcon, VoteIcon } from "../../constants/icons";
 import { COLORS, TONES } from "../../constants/theme";
+import { countryName } from "../../utils/countryName";
 import { cityName, joined } from "../../utils/wording";
 import Card from "../ui/Card";
 import ListRow from "../ui/ListRow";
@@ -18,7 +19,7 @@ export default function CandidateCard({ city, chosen, disabled, onVote }) {
         icon={chosen ? CircleCheckIcon : VoteIcon}
         colors={chosen ? TONES.solid : TONES.neutral}
         title={name}
-        detail={joined(city.country, votes, chosen && t("cities.yours"))}
+        detail={joined(countryName(city.country), votes, chosen && t("cities.yours"))}
         action={
           !chosen && (
             <PillButton

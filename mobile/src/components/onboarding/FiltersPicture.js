@@ -18,7 +18,6 @@ export default function FiltersPicture() {
       <Card style={styles.chips}>
         <Tag label={t("onboarding.filters.music")} icon={CheckIcon} colors={TONES.solid} />
         <Tag label={t("onboarding.filters.kind")} />
-        <Tag label={t("onboarding.filters.clientele")} />
         <Tag label={t("onboarding.filters.dress")} icon={CheckIcon} colors={TONES.solid} />
       </Card>
     </NightPicture>

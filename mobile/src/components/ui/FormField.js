@@ -8,7 +8,9 @@ export default function FormField({ control, name, errorText, ...props }) {
   const { error } = fieldState;
   // Editing hides the error until the next submission.
   const [editedAfter, setEditedAfter] = useState(null);
-  const edited = formState.isSubmitted && editedAfter === formState.submitCount;
+  // A reset form counts its submissions afresh.
+  if (!formState.isSubmitted && editedAfter !== null) setEditedAfter(null);
+  const edited = editedAfter === formState.submitCount;
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField

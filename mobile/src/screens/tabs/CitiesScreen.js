@@ -20,6 +20,7 @@ import { openScreen, showTab } from "../../lib/navigation";
 import { selectCandidates, selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
 import { useCityStore } from "../../stores/cityStore";
 import { useSessionStore } from "../../stores/sessionStore";
+import { countryName } from "../../utils/countryName";
 import { cityName, joined } from "../../utils/wording";
 
 function showCity(city) {
@@ -50,7 +51,7 @@ export default function CitiesScreen() {
             key={city.id}
             icon={MapPinIcon}
             title={cityName(city)}
-            detail={joined(city.country, city.id === shownId && t("cities.shown"))}
+            detail={joined(countryName(city.country), city.id === shownId && t("cities.shown"))}
             onPress={() => showCity(city)}
           />
         ))}

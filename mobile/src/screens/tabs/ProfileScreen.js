@@ -60,7 +60,7 @@ export default function ProfileScreen() {
         )}
         {user?.role === "curator" && (
           <Card style={styles.rows}>
-            <Typography variant="label" role="heading">
+            <Typography variant="label" role="heading" style={styles.heading}>
               {t("profile.curator.title")}
             </Typography>
             {CURATOR_LINKS.map(({ screen, topic, icon }) => (
@@ -111,5 +111,6 @@ export default function ProfileScreen() {
 
 const styles = StyleSheet.create({
   content: { padding: GUTTER, paddingBottom: 32, gap: 12 },
+  heading: { marginTop: 4 },
   rows: { gap: 4, paddingVertical: 12 },
 });
