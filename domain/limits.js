@@ -2,8 +2,8 @@ import { metresBetween } from "./geo.js";
 import { DAY_MS, MINUTE_MS } from "./time.js";
 
 export const REPORT_RANGE_M = 150;
-export const REPORT_INTERVAL_MS = 30 * MINUTE_MS;
-export const REPORTS_PER_DAY = 20;
+const REPORT_INTERVAL_MS = 30 * MINUTE_MS;
+const REPORTS_PER_DAY = 20;
 export const PROPOSALS_PER_DAY = 3;
 export const FEEDBACK_PER_DAY = 50;
 // The longest that a healthy socket stays silent.

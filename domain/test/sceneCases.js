@@ -16,7 +16,7 @@ const CITIES = [0, 1, 30, 250, 900, 1500].map((size, seed) => {
 });
 
 const offset = fc.integer({ min: -2500, max: 2500 });
-export const anyPlace = fc.tuple(offset, offset).map((metres) => moveBy(CENTRE, ...metres));
+const anyPlace = fc.tuple(offset, offset).map((metres) => moveBy(CENTRE, ...metres));
 
 export const anyFilters = fc.record({
   ...Object.fromEntries(

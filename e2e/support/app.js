@@ -4,7 +4,7 @@ import axe from "axe-core";
 import { BASTILLE } from "../../server/test/support/server.js";
 import { executablePath, launchChromium } from "./chromium.js";
 
-export const LARGE_PHONE = { width: 390, height: 844 };
+const LARGE_PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 
 if (!executablePath && process.env.CI) throw new Error("Chromium is not installed");
