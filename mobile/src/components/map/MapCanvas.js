@@ -1,4 +1,5 @@
-import { useCallback, useLayoutEffect, useRef } from "react";
+import { memo, useCallback, useLayoutEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { bandOf } from "@nightlife/domain/levels.js";
 import { clusterLabel, pinLabel } from "../../utils/wording";
 import ClusterMarker from "./native/ClusterMarker";
@@ -10,7 +11,7 @@ import { cameraOfRegion } from "./native/coordinates";
 
 const EMPTY_SCENE = { heat: [], pins: [], clusters: [] };
 
-export default function MapCanvas({
+function MapCanvas({
   scene,
   move,
   size,
@@ -19,6 +20,8 @@ export default function MapCanvas({
   onPinPress,
   onClusterPress,
 }) {
+  // Memoised, the map would otherwise keep its labels in the old language.
+  useTranslation();
   const { heat, pins, clusters } = scene ?? EMPTY_SCENE;
 
   // Rows are looked up on the press: as a prop they would redraw every cluster at every hour.
@@ -67,3 +70,5 @@ export default function MapCanvas({
     </GoogleMap>
   );
 }
+
+export default memo(MapCanvas);
