@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
 import { LOCALES } from "../domain/inputs.js";
 import { rowsOf } from "../server/test/support/answers.js";
 import { PASSWORD, startServer } from "../server/test/support/server.js";
@@ -12,13 +11,9 @@ import {
   seeText,
   tap,
 } from "./support/app.js";
+import { textsIn } from "./support/texts.js";
 
 const MESSAGE = "The map could show more bars!!";
-
-const textsOf = (language, file) =>
-  JSON.parse(
-    readFileSync(new URL(`../mobile/src/locales/${language}/${file}.json`, import.meta.url)),
-  );
 
 const fill = (page, label, text) =>
   inFront(page, page.getByLabel(label, { exact: true })).fill(text);
@@ -175,11 +170,8 @@ for (const language of LOCALES) {
   browserTest(
     `account screens are accessible and unclipped at 320 wide: ${language}`,
     async (t) => {
-      const { onboarding, auth, profile, cities, proposal, feedback, dialogs } = textsOf(
-        language,
-        "account",
-      );
-      const { tabs, common } = textsOf(language, "map");
+      const { onboarding, auth, profile, cities, proposal, feedback, dialogs, tabs, common } =
+        textsIn(language);
       const server = await startServer(t);
       await server.addVenues([{ name: "Le Renard" }]);
       const user = await server.signUp("a-curator-with-a-rather-long-address", "curator");

@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
 import { metresBetween, moveBy } from "#domain/geo.js";
 import { LOCALES } from "#domain/inputs.js";
 import { replaceAddresses } from "../server/geocoder/store.js";
@@ -13,6 +12,7 @@ import {
   seeText,
   tap,
 } from "./support/app.js";
+import { textsIn } from "./support/texts.js";
 
 const DOOR = moveBy(BASTILLE, 60, 40);
 const ADDRESS = "12 rue de Lappe";
@@ -249,12 +249,4 @@ for (const language of LOCALES) {
     await row(page, "Aix-en-Provence").click();
     await audit("candidate form", curator.candidate.remove);
   });
-}
-
-function textsIn(language) {
-  const read = (part) =>
-    JSON.parse(
-      readFileSync(new URL(`../mobile/src/locales/${language}/${part}.json`, import.meta.url)),
-    );
-  return Object.assign({}, ...["account", "curator", "map"].map(read));
 }

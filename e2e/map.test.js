@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { moveBy } from "../domain/geo.js";
 import { BASTILLE, FRIDAY_EVENING, startServer } from "../server/test/support/server.js";
 import { SMALL_PHONE, auditScreen, browserTest, openApp, seeText, tap } from "./support/app.js";
+import { textsIn } from "./support/texts.js";
 import {
   drag,
   openVenue,
@@ -163,9 +164,7 @@ for (const language of ["en", "fr", "uk"]) {
   browserTest(
     `the map's screens are accessible and whole at 320 wide, in ${language}`,
     async (t) => {
-      const { default: words } = await import(`../mobile/src/locales/${language}/map.json`, {
-        with: { type: "json" },
-      });
+      const words = textsIn(language);
       const server = await cityWith(t, [
         { name: "Le Très Long Nom Du Bar Qui N'en Finit Pas", musicStyles: ["live"] },
       ]);
