@@ -38,5 +38,6 @@ export function cityAt(point, cities) {
 // Web Mercator, as fractions of the world: x from the west, y from the north.
 export const worldX = (lon) => lon / 360 + 0.5;
 export const worldY = (lat) => 0.5 - Math.atanh(Math.sin(lat * RADIANS)) / (2 * Math.PI);
+export const worldWidthInMetres = (lat) => 2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS);
 export const lonOfWorldX = (x) => (x - 0.5) * 360;
 export const latOfWorldY = (y) => Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;

@@ -1,4 +1,4 @@
-import { WEEK_SLOTS } from "./time.js";
+import { DAY_MS, HOUR_MS, WEEK_SLOTS, wallTime } from "./time.js";
 
 // Estimates of a typical night. Hours run from 6 to 29, since a night changes at 06:00.
 export const NIGHT_STARTS_AT = 6;
@@ -60,6 +60,10 @@ export function nightOf(slot) {
     hour: (sinceFirstNight % 24) + NIGHT_STARTS_AT,
   };
 }
+
+/** Counts the city's nights, so that two instants of one night have the same number. */
+export const nightNumberOf = (instant, zone) =>
+  Math.floor((wallTime(instant, zone) - NIGHT_STARTS_AT * HOUR_MS) / DAY_MS);
 
 const TYPICAL_WEEKS = Object.fromEntries(
   Object.entries(KIND_DEFAULTS).map(([kind, { midweek, weekend }]) => [

@@ -9,11 +9,21 @@ export const FEEDBACK_PER_DAY = 50;
 // The longest that a healthy socket stays silent.
 export const HEARTBEAT_MS = 20_000;
 
+// To the millimetre, so that rounding in the trigonometry cannot refuse exactly 150 m.
+export const isInReportRange = (position, venue) =>
+  metresBetween(position, venue) <= REPORT_RANGE_M + 0.001;
+
+/** The venues that can be reported from a position, nearest first. */
+export function venuesInReportRange(position, venues) {
+  return venues
+    .filter((venue) => isInReportRange(position, venue))
+    .sort((a, b) => metresBetween(position, a) - metresBetween(position, b));
+}
+
 /** Why a report is refused, as { code, nextAllowedAt? }, or null. `earlier` is the user's reports. */
 export function reportRefusal({ venue, position, earlier, now }) {
   if (venue.status === "archived") return { code: "venue_archived" };
-  // To the millimetre, so that rounding in the trigonometry cannot refuse exactly 150 m.
-  if (metresBetween(position, venue) > REPORT_RANGE_M + 0.001) return { code: "too_far" };
+  if (!isInReportRange(position, venue)) return { code: "too_far" };
 
   const instants = earlier.map((report) => report.reportedAt);
   const dayOpensAt = nextAllowedInDay(instants, REPORTS_PER_DAY, now);

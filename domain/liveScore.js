@@ -1,15 +1,26 @@
 import { scoreOfLevel } from "./levels.js";
 import { isOpenAt, isOpenInSlot } from "./schedule.js";
-import { HOUR_MS, MINUTE_MS, slotOf, weekMinuteOf } from "./time.js";
+import { HOUR_MS, MINUTE_MS, slotOf, toIso, weekMinuteOf } from "./time.js";
 
 export const LIVE_WINDOW_MS = 90 * MINUTE_MS;
-const REPORTERS_TO_GO_LIVE = 2;
+// A report's exact time would help to tell who made it.
+export const PUBLISHED_TIME_STEP_MS = 5 * MINUTE_MS;
 
 // `place` is { schedule, zone, hasLearned(slot) }; a report is { level, reportedAt, reporterKey }.
 
-/** { score, reportCount } at an instant, or null when too few people have reported. */
-export function liveScoreAt(place, reports, instant) {
-  return weightedMean(reports, instant, countsFrom(place, instant));
+/**
+ * All that is published of a venue's reports at an instant: `live` from two people or more,
+ * `unconfirmed` from one, or neither.
+ */
+export function newsAt(place, reports, instant) {
+  const counted = stillCounting(reports, instant, countsFrom(place, instant));
+  if (counted.length === 0) return {};
+  const newest = counted.reduce((a, b) => (b.reportedAt > a.reportedAt ? b : a));
+  const reportedAt = toIso(newest.reportedAt - (newest.reportedAt % PUBLISHED_TIME_STEP_MS));
+  const score = liveScore(counted, instant);
+  return score === null
+    ? { unconfirmed: { level: newest.level, reportedAt } }
+    : { live: { score, reportCount: counted.length, reportedAt } };
 }
 
 /** What an ended hour adds to history: the live score at its last open moment, or null. */
@@ -21,25 +32,29 @@ export function historySample(place, reports, hourStart) {
   const instant = lastOpenUntil(place, hourEnd, hourStart) ?? hourEnd;
   // A report made at that very instant already belongs to what follows.
   const earlier = reports.filter((report) => report.reportedAt < instant);
-  return weightedMean(earlier, instant, countsFrom(place, instant - 1))?.score ?? null;
+  return liveScore(stillCounting(earlier, instant, countsFrom(place, instant - 1)), instant);
 }
 
-function weightedMean(reports, instant, notBefore) {
-  const reporters = new Set();
-  let reportCount = 0;
+export const areFromOnePerson = (reports) =>
+  reports.every(({ reporterKey }) => reporterKey === reports[0].reporterKey);
+
+function stillCounting(reports, instant, notBefore) {
+  return reports.filter(
+    ({ reportedAt }) => reportedAt > instant - LIVE_WINDOW_MS && reportedAt >= notBefore,
+  );
+}
+
+function liveScore(reports, instant) {
+  if (areFromOnePerson(reports)) return null;
   let total = 0;
   let weights = 0;
-  for (const { level, reportedAt, reporterKey } of reports) {
+  for (const { level, reportedAt } of reports) {
     // Whole milliseconds keep the sums exact, so a half rounds up and never down.
     const weight = LIVE_WINDOW_MS - Math.max(0, instant - reportedAt);
-    if (weight <= 0 || reportedAt < notBefore) continue;
-    reporters.add(reporterKey);
-    reportCount += 1;
     total += weight * scoreOfLevel(level);
     weights += weight;
   }
-  if (reporters.size < REPORTERS_TO_GO_LIVE) return null;
-  return { score: Math.round(total / weights), reportCount };
+  return Math.round(total / weights);
 }
 
 // While a venue is closed, the crowd that was there before it closed has gone home.

@@ -12,6 +12,8 @@ export const WHEEL_STEPS = 13;
 // 1 January 1970 was a Thursday, and weeks start on Sunday.
 const EPOCH_WEEK_MINUTE = 4 * DAY_MINUTES;
 
+const zones = new Map();
+
 export const isTimeZone = (name) => moment.tz.zone(name) !== null;
 
 export const toIso = (instant) => new Date(instant).toISOString();
@@ -48,8 +50,11 @@ export function instantInWeek(near, zone, weekday, clock) {
   return day.set({ hour: Math.floor(minutes / 60), minute: minutes % 60 }).valueOf();
 }
 
-function wallTime(instant, zone) {
-  return instant - moment.tz.zone(zone).utcOffset(instant) * MINUTE_MS;
+/** The instant at which a clock in UTC would show what the city's shows. */
+export function wallTime(instant, zone) {
+  // Finding a zone by its name takes moment ten times as long as finding its offset.
+  if (!zones.has(zone)) zones.set(zone, moment.tz.zone(zone));
+  return instant - zones.get(zone).utcOffset(instant) * MINUTE_MS;
 }
 
 function wallIso(instant, zone) {

@@ -33,6 +33,10 @@ export function boundsOf(view, margin = 0) {
   };
 }
 
+export function holds({ left, right, top, bottom }, x, y) {
+  return x >= left && x <= right && y >= top && y <= bottom;
+}
+
 /** Centred on a point: a walk wide, or wider until a handful of venues show. */
 export function cameraAround(point, table, rows, size) {
   const [x, y] = [worldX(point.lon), worldY(point.lat)];

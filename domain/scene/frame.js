@@ -1,5 +1,6 @@
-import { latOfWorldY, lonOfWorldX, worldX, worldY } from "../geo.js";
-import { boundsOf, worldSize, zoomLevelOf } from "./camera.js";
+import { latOfWorldY, lonOfWorldX, worldWidthInMetres, worldX, worldY } from "../geo.js";
+import { boundsOf, holds, worldSize, zoomLevelOf } from "./camera.js";
+import { rowsByNeighbours } from "./neighbours.js";
 import { CLUSTER_RADIUS } from "./selection.js";
 
 const HEAT_MARGIN = 0.5;
@@ -8,10 +9,12 @@ const CLUSTER_MARGIN = 0.1;
 /** All that the scene needs from a camera position, whatever the hour. Done once per pan. */
 export function frameView(selection, view, userPosition) {
   const { x, y } = selection.table;
-  const { left, right, top, bottom } = boundsOf(view);
+  const zoomLevel = zoomLevelOf(view);
+  const bounds = boundsOf(view);
+  const { left, right, top, bottom } = bounds;
   const heatBounds = boundsOf(view, HEAT_MARGIN);
   const { left: farLeft, right: farRight, top: farTop, bottom: farBottom } = heatBounds;
-  const rows = selection.rows;
+  const rows = rowsByNeighbours(selection, zoomLevel);
   const inView = new Int32Array(rows.length);
   const nearView = new Int32Array(rows.length);
   let inViewCount = 0;
@@ -25,17 +28,19 @@ export function frameView(selection, view, userPosition) {
     if (rowX >= left && rowX <= right && rowY >= top && rowY <= bottom) inView[inViewCount++] = row;
   }
 
-  const zoomLevel = zoomLevelOf(view);
-  const origin = userPosition ?? view;
   return {
     selection,
     zoomLevel,
+    bounds,
     heatBounds,
     inView: inView.subarray(0, inViewCount),
     nearView: nearView.subarray(0, nearViewCount),
     groups: groupsInView(selection, view, zoomLevel),
-    originX: worldX(origin.lon),
-    originY: worldY(origin.lat),
+    kilometres: kilometresTo(
+      selection.table,
+      inView.subarray(0, inViewCount),
+      userPosition ?? view,
+    ),
   };
 }
 
@@ -51,6 +56,19 @@ export function areaScore({ inView }, { readings }) {
 
 export function isAnythingOpen({ inView }, { readings }) {
   return inView.some((row) => readings[row] >= 0);
+}
+
+// On the map's plane, which over a city is as good as on the globe.
+function kilometresTo({ x, y }, rows, origin) {
+  const [fromX, fromY] = [worldX(origin.lon), worldY(origin.lat)];
+  const scale = worldWidthInMetres(origin.lat) / 1000;
+  const kilometres = new Float64Array(rows.length);
+  for (let i = 0; i < rows.length; i++) {
+    const dx = x[rows[i]] - fromX;
+    const dy = y[rows[i]] - fromY;
+    kilometres[i] = Math.sqrt(dx * dx + dy * dy) * scale;
+  }
+  return kilometres;
 }
 
 // The clusters centred in or just around the view, and those further out with a venue in it.
@@ -73,10 +91,6 @@ function groupsInView({ table, clusters, nextMember }, view, zoomLevel) {
     const shows =
       holds(around, worldX(lon), worldY(lat)) ||
       members.some((row) => holds(bounds, table.x[row], table.y[row]));
-    return shows ? [{ lat, lon, members, place: `${lat.toFixed(6)},${lon.toFixed(6)}` }] : [];
+    return shows ? [{ lat, lon, members }] : [];
   });
-}
-
-function holds({ left, right, top, bottom }, x, y) {
-  return x >= left && x <= right && y >= top && y <= bottom;
 }

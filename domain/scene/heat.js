@@ -1,72 +1,86 @@
-// Google's heat layer sums weights and scales them by its heaviest spot. docs/map.md explains how
-// thinning, steep weights and an anchor turn that into a fixed scale.
-import { BANDS } from "../levels.js";
+import { LIVE } from "../evidence.js";
+import { bandOf } from "../levels.js";
+import { holds } from "./camera.js";
+import { HEAT_CEILING, HEAT_SCALE, spotsPerWorld } from "./heatScale.js";
 
-export const HEAT_RADIUS = 50;
-export const HEAT_TILE_SIZE = 512;
-export const HEAT_CEILING = 8192;
-const SPACING = 40;
+const FULL_COUNT = 8;
+// Further out every spot holds a crowd of venues, so it takes more of them to stand out.
+const WIDEST_STREET_ZOOM = 14;
+const MORE_PER_ZOOM = 2.4;
 
-/** The summed weight at which each band's colour begins. */
-export const BAND_STARTS = { cool: 0.125, mild: 1.75, warm: 5.25, hot: 15.75 };
-
-// Three times more per band, so that a few cooler neighbours never add up to a hotter band.
-const WEIGHT_BY_SCORE = BANDS.flatMap(({ min, max }, band) =>
-  Array.from({ length: max - min + 1 }, (_, step) => 3 ** band * (1 + step / (max - min) / 4)),
-);
-
-/** The points to draw at an hour: the busiest venue of each spot, weighted by its band. */
-export function heatPoints({ selection, nearView, heatBounds, zoomLevel }, { readings }) {
-  const { x, y, venues } = selection.table;
-  const { firstByScore, next } = chainByScore(nearView, readings);
-  const grid = spacingGrid(heatBounds, (HEAT_TILE_SIZE * 2 ** zoomLevel) / SPACING);
-  const points = [];
+/** The points to draw at an hour: colour is the band of a spot, and brightness how many are in it. */
+export function heatPoints(frame, hour) {
+  const { x, y, venues } = frame.selection.table;
+  const fullCount = FULL_COUNT * MORE_PER_ZOOM ** Math.max(0, WIDEST_STREET_ZOOM - frame.zoomLevel);
+  const [inView, around] = [[], []];
+  for (const { row, band, count, live } of keptSpots(frame, hour)) {
+    const { lone, full } = HEAT_SCALE[band];
+    const fullness = live ? 1 : Math.min(1, (count - 1) / (fullCount - 1));
+    const { lat: latitude, lon: longitude } = venues[row];
+    const point = { latitude, longitude, weight: lone + (full - lone) * fullness };
+    (holds(frame.bounds, x[row], y[row]) ? inView : around).push(point);
+  }
+  // What does not fit under the anchor is the margin first, then the coolest.
   let total = 0;
-  for (let score = 100; score > 0; score--) {
-    const weight = WEIGHT_BY_SCORE[score];
-    for (let i = firstByScore[score]; i >= 0; i = next[i]) {
+  return inView.concat(around).filter(({ weight }) => (total += weight) < HEAT_CEILING);
+}
+
+// One venue for each spot, hottest first, with how many of its band it stands for.
+function keptSpots({ selection, nearView, heatBounds, zoomLevel }, hour) {
+  const { left, right, top, bottom } = heatBounds;
+  const { x: worldXs, y: worldYs } = selection.table;
+  const { firstByRank, next } = chainByRank(nearView, hour);
+  // Cells are one spacing wide. A kept spot is listed in all nine cells that it can crowd, because
+  // far more venues are tested than kept.
+  const scale = spotsPerWorld(zoomLevel);
+  const columns = Math.ceil((right - left) * scale) + 3;
+  const cells = new Array(columns * (Math.ceil((bottom - top) * scale) + 3));
+  const spots = [];
+  for (let rank = firstByRank.length - 1; rank >= 0; rank--) {
+    const band = bandOf(rank >> 1);
+    const live = rank % 2 === 1;
+    for (let i = firstByRank[rank]; i >= 0; i = next[i]) {
       const row = nearView[i];
-      if (!grid.claim(x[row], y[row])) continue;
-      total += weight;
-      if (total >= HEAT_CEILING) return points;
-      points.push({ latitude: venues[row].lat, longitude: venues[row].lon, weight });
+      const x = (worldXs[row] - left) * scale + 1;
+      const y = (worldYs[row] - top) * scale + 1;
+      const cell = (y | 0) * columns + (x | 0);
+      const taken = spotCrowding(cells[cell], x, y);
+      if (!taken) {
+        const spot = { row, x, y, band, live, count: 1 };
+        spots.push(spot);
+        for (let line = cell - columns; line <= cell + columns; line += columns) {
+          for (let at = line - 1; at <= line + 1; at++) cells[at] = { spot, next: cells[at] };
+        }
+      } else if (taken.band === band) {
+        taken.count += 1;
+        taken.live ||= live;
+      }
     }
   }
-  return points;
+  return spots;
 }
 
-// A counting sort: scores are few and venues many.
-function chainByScore(rows, readings) {
-  const firstByScore = new Int32Array(101).fill(-1);
+// The newest is listed first, so a spot of the venue's own band is found before a hotter one.
+function spotCrowding(listed, x, y) {
+  for (let link = listed; link; link = link.next) {
+    const dx = link.spot.x - x;
+    const dy = link.spot.y - y;
+    if (dx * dx + dy * dy < 1) return link.spot;
+  }
+  return null;
+}
+
+// A counting sort by score, live venues first. Rows keep their order, which is by neighbours.
+function chainByRank(rows, { readings, grades }) {
+  const firstByRank = new Int32Array(2 * 101).fill(-1);
   const next = new Int32Array(rows.length);
   for (let i = rows.length - 1; i >= 0; i--) {
-    const score = readings[rows[i]];
+    const row = rows[i];
+    const score = readings[row];
     if (score <= 0) continue;
-    next[i] = firstByScore[score];
-    firstByScore[score] = i;
+    const rank = grades[row] === LIVE ? 2 * score + 1 : 2 * score;
+    next[i] = firstByRank[rank];
+    firstByRank[rank] = i;
   }
-  return { firstByScore, next };
-}
-
-// Cells are one spacing wide. A kept point is listed in all nine cells that it can crowd, because
-// far more points are tested than kept.
-function spacingGrid({ left, right, top, bottom }, cellsPerWorld) {
-  const columns = Math.ceil((right - left) * cellsPerWorld) + 3;
-  const cells = new Array(columns * (Math.ceil((bottom - top) * cellsPerWorld) + 3));
-  return {
-    claim(worldX, worldY) {
-      const x = (worldX - left) * cellsPerWorld + 1;
-      const y = (worldY - top) * cellsPerWorld + 1;
-      const cell = (y | 0) * columns + (x | 0);
-      for (let kept = cells[cell]; kept; kept = kept.next) {
-        const dx = kept.x - x;
-        const dy = kept.y - y;
-        if (dx * dx + dy * dy < 1) return false;
-      }
-      for (let line = cell - columns; line <= cell + columns; line += columns) {
-        for (let at = line - 1; at <= line + 1; at++) cells[at] = { x, y, next: cells[at] };
-      }
-      return true;
-    },
-  };
+  return { firstByRank, next };
 }

@@ -1,7 +1,10 @@
-import { CLOSED, NO_DATA, bandOf } from "../levels.js";
+import { CLOSED } from "../levels.js";
+import { entryAt } from "./timeline.js";
 
 export const FEW_MATCHES = 20;
 const MOST_PINS = 200;
+// A marked pin is made of views, and the phone's map copies each to a bitmap.
+const MOST_MARKED_PINS = 60;
 const PIN_ZOOM = 15;
 
 /** The rows that remain once the "open at selected hour" toggle has had its say. */
@@ -15,33 +18,63 @@ export function shownRows(rows, { readings }, openOnly) {
   return open.subarray(0, count);
 }
 
-/** Pins and clusters, ordered by key so that the native map never sees its children move. */
+/**
+ * Pins and clusters, ordered by key so that the native map never sees its children move. The
+ * `mark` of each is "live", "unconfirmed" or null.
+ */
 export function markersAt(frame, hour, { openOnly, inView, fewMatches }) {
-  const { venues } = frame.selection.table;
-  const pin = (row) => ({ key: venues[row].id, venue: venues[row], reading: hour.readings[row] });
+  const { table } = frame.selection;
   const crowded = inView.length > MOST_PINS;
   if (fewMatches || (!crowded && frame.zoomLevel >= PIN_ZOOM)) {
-    return { pins: Array.from(inView, pin).sort(byKey), clusters: [] };
+    return { pins: pinsOf(table, hour, inView), clusters: [] };
   }
 
-  const pins = [];
+  const loneRows = [];
   const clusters = [];
   for (const group of frame.groups) {
     const rows = shownRows(group.members, hour, openOnly);
-    if (rows.length === 1 && !crowded) pins.push(pin(rows[0]));
-    else if (rows.length > 0) clusters.push(cluster(group, rows, hour, venues));
+    if (rows.length === 1 && !crowded) loneRows.push(rows[0]);
+    else if (rows.length > 0) clusters.push(cluster(group, rows, hour, table.venues));
   }
-  return { pins: pins.sort(byKey), clusters: clusters.sort(byKey) };
+  return { pins: pinsOf(table, hour, loneRows), clusters: clusters.sort(byKey) };
 }
 
-function cluster({ lat, lon, place }, rows, { readings }, venues) {
-  let busiest = NO_DATA;
-  for (let i = 0, count = rows.length; i < count; i++) {
-    if (readings[rows[i]] > busiest) busiest = readings[rows[i]];
+function pinsOf(table, hour, rows) {
+  const pins = Array.from(rows, (row) => ({
+    key: table.venues[row].id,
+    entry: entryAt(table, hour, row),
+    mark: null,
+  }));
+  const withNews = pins.filter(({ entry }) => entry.live || entry.unconfirmed);
+  withNews.sort((a, b) => interestOf(b.entry) - interestOf(a.entry));
+  for (const pin of withNews.slice(0, MOST_MARKED_PINS)) {
+    pin.mark = markOf(pin.entry);
+    pin.key += ` ${pin.mark} ${pin.entry.reading}`;
   }
-  const band = bandOf(busiest);
-  const at = rows.length === 1 ? venues[rows[0]] : { lat, lon };
-  return { key: `${place} ${rows.length} ${band}`, lat: at.lat, lon: at.lon, rows, band };
+  return pins.sort(byKey);
+}
+
+// A cluster with news stands on the venue that has it, so that its dot points to the right street.
+function cluster(group, rows, { readings, news }, venues) {
+  let open = false;
+  let lead = rows[0];
+  for (let i = 0, count = rows.length; i < count; i++) {
+    const row = rows[i];
+    open ||= readings[row] >= 0;
+    if (news[row] && interestOf(news[row]) > interestOf(news[lead])) lead = row;
+  }
+  const mark = markOf(news[lead]);
+  const { lat, lon } = mark || rows.length === 1 ? venues[lead] : group;
+  const key = `${lat},${lon} ${rows.length} ${open} ${mark}`;
+  return { key, lat, lon, rows, open, mark };
+}
+
+function markOf(news) {
+  return news?.live ? "live" : news?.unconfirmed ? "unconfirmed" : null;
+}
+
+function interestOf(news) {
+  return news?.live ? 2 + news.live.score : news?.unconfirmed ? 1 : 0;
 }
 
 function byKey(a, b) {

@@ -1,3 +1,4 @@
+import { LIVE } from "../evidence.js";
 import { busiestAt } from "./busiest.js";
 import { heatPoints } from "./heat.js";
 import { FEW_MATCHES, markersAt, shownRows } from "./markers.js";
@@ -12,8 +13,13 @@ export function sceneAt(frame, hour, openOnly) {
     heat: heatPoints(frame, hour),
     ...markersAt(frame, hour, { openOnly, inView, fewMatches }),
     busiest: busiestAt(frame, hour),
+    hasLive: hasLive(inView, hour),
     matchCount,
     inViewCount: inView.length,
     fewMatches,
   };
+}
+
+function hasLive(rows, { grades }) {
+  return grades.includes(LIVE) && rows.some((row) => grades[row] === LIVE);
 }

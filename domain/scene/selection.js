@@ -36,5 +36,5 @@ export function selectVenues(table, traitFilters) {
   }).load(points);
 
   const narrowed = activeFilterCount({ ...traitFilters, openOnly: false }) > 0;
-  return { table, rows: Int32Array.from(rows), narrowed, clusters, nextMember };
+  return { table, rows: Int32Array.from(rows), narrowed, clusters, nextMember, byNeighbours: [] };
 }

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { forecastScore, learnedScore, withSample } from "../forecast.js";
+import { forecastOf, learnedScore, withSample } from "../forecast.js";
+import { CLOSED } from "../levels.js";
 import { scheduleOf } from "../schedule.js";
 import { anyScore, forAll } from "./properties.js";
 
@@ -23,9 +24,10 @@ test("history keeps the last eight samples", () => {
   assert.deepEqual([1, 2, 3, 4, 5, 6, 7, 8, 9].reduce(withSample, []), [2, 3, 4, 5, 6, 7, 8, 9]);
 });
 
-test("a forecast is history, even of 0, else what is typical, and 0 when closed", () => {
+test("a forecast is history, even of 0, else what is typical, whatever the lean", () => {
   const schedule = scheduleOf({ openingHours: [{ weekday: 0, open: "23:30", close: "00:00" }] });
-  const forecast = (slot, learned) => forecastScore("nightclub", schedule, slot, learned);
+  const forecast = (slot, learned) =>
+    forecastOf({ kind: "nightclub", schedule }, slot, learned, 15).reading;
   assert.deepEqual([forecast(23, 90), forecast(23, 0), forecast(23, null)], [90, 0, 60]);
-  assert.equal(forecast(24, 90), 0);
+  assert.equal(forecast(24, 90), CLOSED);
 });

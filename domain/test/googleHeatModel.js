@@ -1,6 +1,6 @@
 // A numerical model of the heat layer in android-maps-utils 3.10 and google-maps-ios-utils 6.1.
 import { worldX, worldY } from "../geo.js";
-import { HEAT_RADIUS, HEAT_TILE_SIZE } from "../scene/heat.js";
+import { HEAT_RADIUS, HEAT_TILE_SIZE } from "../scene/heatScale.js";
 
 const SIGMA = HEAT_RADIUS / 3;
 

@@ -1,6 +1,8 @@
 import { randomLcg, randomNormal } from "d3-random";
+import { LIVE } from "../evidence.js";
 import { moveBy } from "../geo.js";
 import { typicalScore } from "../kindDefaults.js";
+import { blankHour } from "../scene/timeline.js";
 import { isOpenInSlot, scheduleOf } from "../schedule.js";
 import { slotOf, toIso, wheelHourStarts } from "../time.js";
 import { CLIENTELES, DRESS_CODES, KINDS, MUSIC_STYLES } from "../traits.js";
@@ -38,11 +40,31 @@ export function inventCity(size, seed, now = FRIDAY_EVENING) {
   return { venues, scores: inventScores(venues, now, random) };
 }
 
+/** An hour in which every reading is a guess, bar those of the rows that are `live`. */
+export function inventHour(table, readings, live = []) {
+  const hour = { ...blankHour(table, 0), readings: Int8Array.from(readings) };
+  for (const row of live) {
+    hour.grades[row] = LIVE;
+    hour.news[row] = {
+      live: { score: readings[row], reportCount: 2, reportedAt: toIso(FRIDAY_EVENING) },
+    };
+  }
+  return hour;
+}
+
 function inventScores(venues, now, random) {
   const starts = wheelHourStarts(now, CITY.timezone);
   const slots = starts.map((start) => slotOf(start, CITY.timezone));
   const anyScore = () => Math.floor(random() * 101);
-  const scores = { hourStarts: starts.map(toIso), forecasts: {}, ownHistory: {}, live: {} };
+  const scores = {
+    hourStarts: starts.map(toIso),
+    forecasts: {},
+    ownHistory: {},
+    leans: {},
+    live: {},
+    unconfirmed: {},
+  };
+  const reportedAt = toIso(now);
   for (const venue of venues) {
     const schedule = scheduleOf(venue, CITY);
     const learnedSteps = Math.floor(random() * 2 ** slots.length);
@@ -52,7 +74,11 @@ function inventScores(venues, now, random) {
       if (!isOpenInSlot(schedule, slot, learned)) return 0;
       return learned ? anyScore() : typicalScore(venue.kind, slot);
     });
-    if (random() < 0.1) scores.live[venue.id] = { score: anyScore(), reportCount: 2 };
+    scores.leans[venue.id] = scores.forecasts[venue.id].map((score, step) =>
+      score === 0 || (learnedSteps >> step) & 1 ? 0 : (anyScore() - score) >> 2,
+    );
+    if (random() < 0.1) scores.live[venue.id] = { score: anyScore(), reportCount: 2, reportedAt };
+    else if (random() < 0.05) scores.unconfirmed[venue.id] = { level: 5, reportedAt };
   }
   return scores;
 }

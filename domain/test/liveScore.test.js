@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { scoreOfLevel } from "../levels.js";
-import { historySample, liveScoreAt } from "../liveScore.js";
+import { historySample, newsAt } from "../liveScore.js";
 import { scheduleOf } from "../schedule.js";
 import { MINUTE_MS } from "../time.js";
 import { forAll } from "./properties.js";
@@ -20,6 +20,20 @@ const OPEN = placeClosingAt("06:00");
 const report = (reporterKey, level, reportedAt) => ({ reporterKey, level, reportedAt });
 const pair = (level, at) => [report("ana", level, at), report("ben", level, at)];
 
+function liveOf(...given) {
+  const { live } = newsAt(...given);
+  return live ? { score: live.score, reportCount: live.reportCount } : null;
+}
+
+test("one person's newest report is unconfirmed, with its time floored, while it would count", () => {
+  const reports = [report("ana", 5, saturday("01:49:59")), report("ana", 2, saturday("01:10"))];
+  assert.deepEqual(newsAt(OPEN, reports, saturday("01:50")), {
+    unconfirmed: { level: 5, reportedAt: "2027-01-09T00:45:00.000Z" },
+  });
+  assert.deepEqual(newsAt(OPEN, reports, saturday("03:19:59")), {});
+  assert.deepEqual(newsAt(placeClosingAt("02:00"), reports, saturday("02:00")), {});
+});
+
 test("the live score is the weighted mean of 90 minutes, from two people or more", () => {
   const anyReport = fc.record({
     reporterKey: fc.constantFrom("ana", "ben", "cleo"),
@@ -33,35 +47,35 @@ test("the live score is the weighted mean of 90 minutes, from two people or more
     const score = Math.round(sum((one) => scoreOfLevel(one.level)) / sum(() => 1));
     const isLive = new Set(counted.map((one) => one.reporterKey)).size >= 2;
     const expected = isLive ? { score, reportCount: counted.length } : null;
-    assert.deepEqual(liveScoreAt(OPEN, reports, NOW), expected);
+    assert.deepEqual(liveOf(OPEN, reports, NOW), expected);
   });
 });
 
 test("a half rounds up at any age", () => {
   forAll(fc.nat(90 * MINUTE_MS - 1), (age) => {
     const reports = [report("ana", 3, NOW - age), report("ben", 4, NOW - age)];
-    assert.equal(liveScoreAt(OPEN, reports, NOW).score, 63);
+    assert.equal(liveOf(OPEN, reports, NOW).score, 63);
   });
 });
 
 test("while closed, only reports made since closing count", () => {
   const place = placeClosingAt("02:00");
   const packed = pair(5, saturday("01:50"));
-  assert.equal(liveScoreAt(place, packed, saturday("02:00") - 1).score, 100);
-  assert.equal(liveScoreAt(place, packed, saturday("02:00")), null);
+  assert.equal(liveOf(place, packed, saturday("02:00") - 1).score, 100);
+  assert.equal(liveOf(place, packed, saturday("02:00")), null);
   const lockIn = [...packed, ...pair(2, saturday("02:00"))];
-  assert.deepEqual(liveScoreAt(place, lockIn, saturday("02:20")), { score: 25, reportCount: 2 });
+  assert.deepEqual(liveOf(place, lockIn, saturday("02:20")), { score: 25, reportCount: 2 });
 });
 
 test("a closing time that the clocks skip still ends the night", () => {
   const change = Date.parse("2027-03-28T01:00Z");
   const reports = pair(5, change - MINUTE_MS);
-  assert.equal(liveScoreAt(placeClosingAt("02:30"), reports, change), null);
+  assert.equal(liveOf(placeClosingAt("02:30"), reports, change), null);
 });
 
 test("a venue with unknown hours stays live into an hour that it has learned", () => {
   const liveAfterTwo = (learned) =>
-    liveScoreAt(
+    liveOf(
       placeClosingAt(null, () => learned),
       pair(5, saturday("01:50")),
       saturday("02:10"),

@@ -1,22 +1,23 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { LEAN, OWN_HISTORY, isKnown } from "../evidence.js";
 import { NO_FILTERS, activeFilterCount } from "../filters.js";
-import { moveBy } from "../geo.js";
-import { CLOSED, bandOf } from "../levels.js";
+import { metresBetween, moveBy } from "../geo.js";
+import { CLOSED } from "../levels.js";
 import { areaScore, frameView, isAnythingOpen } from "../scene/frame.js";
 import { sceneAt } from "../scene/scene.js";
 import { selectVenues } from "../scene/selection.js";
 import { buildVenueTable } from "../scene/venueTable.js";
-import { CENTRE, CITY, PHONE, inventCity } from "./inventedCity.js";
+import { CENTRE, CITY, PHONE, inventCity, inventHour } from "./inventedCity.js";
 import { forAll } from "./properties.js";
-import { anyCase, isInView, pointsApart, stage } from "./sceneCases.js";
+import { anyCase, isInView, stage } from "./sceneCases.js";
 
-const idsOf = (spots) => spots.map(({ venue }) => venue.id);
+const idsOf = (spots) => spots.map((spot) => (spot.entry ?? spot).venue.id);
 const shownOf = (passing, { openOnly }) =>
   passing.filter(({ reading }) => !openOnly || reading !== CLOSED);
 
 // Pubs a few metres apart, all in view, the first `closed` of them closed.
-function sceneOfStreet(size, zoom, { filters = NO_FILTERS, closed = 0 } = {}) {
+function sceneOfStreet(size, zoom, { filters = NO_FILTERS, closed = 0, live, alter } = {}) {
   const venues = inventCity(size, 1).venues.map((venue, n) => ({
     ...venue,
     ...moveBy(CENTRE, n / 10, 0),
@@ -25,7 +26,9 @@ function sceneOfStreet(size, zoom, { filters = NO_FILTERS, closed = 0 } = {}) {
   const selection = selectVenues(buildVenueTable(venues, CITY), filters);
   const readings = new Int8Array(size).fill(50).fill(CLOSED, 0, closed);
   const frame = frameView(selection, { ...CENTRE, ...PHONE, zoom }, null);
-  return sceneAt(frame, { readings, reportCounts: new Uint16Array(size) }, filters.openOnly);
+  const hour = inventHour(selection.table, readings, live);
+  alter?.(hour);
+  return sceneAt(frame, hour, filters.openOnly);
 }
 
 test("200 venues in view are pins, and 201 are clusters at any zoom", () => {
@@ -74,7 +77,7 @@ test("markers hold every shown venue in view, once, and no other", () => {
     const shown = shownOf(passing, given.filters);
     const allowed = new Set(shown.map(({ row }) => row));
     const held = [
-      ...scene.pins.map(({ venue }) => table.rowById.get(venue.id)),
+      ...idsOf(scene.pins).map((id) => table.rowById.get(id)),
       ...scene.clusters.flatMap(({ rows }) => [...rows]),
     ];
     const heldOnce = new Set(held);
@@ -85,12 +88,23 @@ test("markers hold every shown venue in view, once, and no other", () => {
   });
 });
 
-test("a cluster takes its busiest venue's band, and keys are distinct and in order", () => {
+test("a marker carries the best news of its venues, and keys are distinct and in order", () => {
   forAll(anyCase, (given) => {
-    const { hour, scene } = stage(given);
-    for (const { rows, band } of scene.clusters) {
-      assert.equal(band, bandOf(Math.max(...[...rows].map((row) => hour.readings[row]))));
+    const { view, passing, scene } = stage(given);
+    const markOf = (spots) =>
+      ["live", "unconfirmed"].find((kind) => spots.some((spot) => spot[kind])) ?? null;
+    for (const { rows, mark, open } of scene.clusters) {
+      const members = passing.filter(({ row }) => rows.includes(row));
+      assert.deepEqual(
+        [mark, open],
+        [markOf(members), members.some(({ reading }) => reading >= 0)],
+      );
     }
+    for (const { entry, mark } of scene.pins) assert.equal(mark, markOf([entry]));
+    assert.equal(
+      scene.hasLive,
+      passing.some(({ venue, live }) => live && isInView(venue, view)),
+    );
     for (const markers of [scene.pins, scene.clusters]) {
       const keys = markers.map(({ key }) => key);
       assert.deepEqual(keys, [...new Set(keys)].sort());
@@ -98,19 +112,45 @@ test("a cluster takes its busiest venue's band, and keys are distinct and in ord
   });
 });
 
-test("the busiest list ranks by score, then live before forecast, then distance", () => {
+test("an Empty live venue is marked, and of very many only the busiest 60", () => {
+  const [pin] = sceneOfStreet(1, 17, { live: [0], alter: (hour) => hour.readings.fill(0) }).pins;
+  assert.equal(pin.mark, "live");
+  const { pins } = sceneOfStreet(100, 17, { live: [...Array(100).keys()] });
+  assert.equal(pins.filter(({ mark }) => mark).length, 60);
+});
+
+test("among equal scores the better grade is listed first, then the nearer venue", () => {
+  const alter = ({ grades, leans }) => {
+    grades.set([LEAN, OWN_HISTORY, OWN_HISTORY], 2);
+    leans[2] = 1;
+  };
+  assert.deepEqual(idsOf(sceneOfStreet(6, 17, { live: [5], alter }).busiest), [
+    "v5",
+    "v3",
+    "v4",
+    "v2",
+    "v0",
+    "v1",
+  ]);
+});
+
+test("the busiest list has what is known to be lively, then guesses less 5 points a kilometre", () => {
   forAll(anyCase, (given) => {
     const { view, passing, scene } = stage(given);
-    const away = ({ venue }) => Math.hypot(...pointsApart(venue, given.user ?? view, 15));
+    const pointsOf = ({ venue, reading, grade, lean }) =>
+      isKnown(grade) && reading >= 38
+        ? 500 + reading
+        : reading + lean - metresBetween(venue, given.user ?? view) / 200;
     const expected = passing
       .filter(({ venue, reading }) => reading >= 0 && isInView(venue, view))
-      .sort(
-        (a, b) =>
-          b.reading - a.reading ||
-          Math.sign(b.reportCount) - Math.sign(a.reportCount) ||
-          away(a) - away(b),
-      );
-    assert.deepEqual(idsOf(scene.busiest), idsOf(expected.slice(0, 8)));
+      .map(pointsOf)
+      .sort((a, b) => b - a)
+      .slice(0, 8);
+    assert.equal(scene.busiest.length, expected.length);
+    // The scene measures on the map's plane, which is metres out across a city.
+    scene.busiest.forEach((entry, rank) =>
+      assert.ok(Math.abs(pointsOf(entry) - expected[rank]) < 0.05),
+    );
   });
 });
 

@@ -4,7 +4,8 @@ import { moveBy, worldX, worldY } from "../geo.js";
 import { frameView } from "../scene/frame.js";
 import { sceneAt } from "../scene/scene.js";
 import { selectVenues } from "../scene/selection.js";
-import { liveFrom, readForecasts, wheelAt, withLive } from "../scene/timeline.js";
+import { newsFrom } from "../scene/news.js";
+import { entryAt, readForecasts, wheelAt, withNews } from "../scene/timeline.js";
 import { buildVenueTable } from "../scene/venueTable.js";
 import { CENTRE, CITY, FRIDAY_EVENING, PHONE, inventCity } from "./inventedCity.js";
 
@@ -12,7 +13,7 @@ const CITIES = [0, 1, 30, 250, 900, 1500].map((size, seed) => {
   const { venues, scores } = inventCity(size, seed);
   const table = buildVenueTable(venues, CITY);
   const forecast = wheelAt(table, readForecasts(table, scores), FRIDAY_EVENING);
-  return { table, wheel: withLive(table, forecast, liveFrom(scores.hourStarts[0], scores.live)) };
+  return { table, wheel: withNews(table, forecast, newsFrom(scores.hourStarts[0], scores)) };
 });
 
 const offset = fc.integer({ min: -2500, max: 2500 });
@@ -40,12 +41,7 @@ export function stage({ city, filters, place, zoom, step, user }) {
   const view = { ...place, ...PHONE, zoom };
   const frame = frameView(selectVenues(table, filters), view, user);
   const hour = wheel[step];
-  const spots = table.venues.map((venue, row) => ({
-    venue,
-    row,
-    reading: hour.readings[row],
-    reportCount: hour.reportCounts[row],
-  }));
+  const spots = table.venues.map((_, row) => ({ row, ...entryAt(table, hour, row) }));
   const passing = spots.filter(({ venue }) => passes(venue, filters));
   return { table, view, frame, hour, passing, scene: sceneAt(frame, hour, filters.openOnly) };
 }

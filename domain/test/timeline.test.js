@@ -1,13 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import { LIVE } from "../evidence.js";
 import { CLOSED, NO_DATA } from "../levels.js";
-import { applyEvents, liveFrom, readForecasts, wheelAt, withLive } from "../scene/timeline.js";
+import { newsFrom } from "../scene/news.js";
+import { entryAt, readForecasts, wheelAt, withNews } from "../scene/timeline.js";
 import { buildVenueTable } from "../scene/venueTable.js";
 import { isOpenAt } from "../schedule.js";
 import { HOUR_MS, MINUTE_MS, hourStartOf, toIso, weekMinuteOf } from "../time.js";
 import { CITY, FRIDAY_EVENING, inventCity } from "./inventedCity.js";
-import { anyScore, forAll } from "./properties.js";
+import { forAll } from "./properties.js";
 
 const CLOCK_CHANGE_EVES = ["2027-03-27T20:00:00Z", "2027-10-30T20:00:00Z"].map(Date.parse);
 const THIS_HOUR = hourStartOf(FRIDAY_EVENING, CITY.timezone);
@@ -50,58 +52,40 @@ test("a venue that the scores do not know has no data", () => {
   assert.ok(wheel.every(({ readings }) => readings[0] === NO_DATA));
 });
 
+test("leans and unconfirmed reports change no reading", () => {
+  forAll(minutes(900), (delay) => {
+    const now = FRIDAY_EVENING + delay;
+    const { table, scores, forecasts } = fetchedAt(now);
+    const said = { level: 5, reportedAt: toIso(now) };
+    const unconfirmed = Object.fromEntries(table.venues.map(({ id }) => [id, said]));
+    const told = withNews(
+      table,
+      wheelAt(table, forecasts, now),
+      newsFrom(scores.hourStarts[0], { unconfirmed }),
+    );
+    const bare = wheelAt(table, readForecasts(table, { ...scores, leans: {} }), now);
+    assert.deepEqual(
+      told.map(({ readings }) => readings),
+      bare.map(({ readings }) => readings),
+    );
+    assert.equal(entryAt(table, told[0], 0).unconfirmed, said);
+  });
+});
+
 test("a live score opens a closed venue at Now only, and ends with its hour", () => {
   const { table, forecasts } = fetchedAt(FRIDAY_EVENING);
   const wheel = wheelAt(table, forecasts, FRIDAY_EVENING);
   const row = wheel[0].readings.indexOf(CLOSED);
   const score = { score: 75, reportCount: 2 };
-  const live = liveFrom(toIso(THIS_HOUR), { [table.venues[row].id]: score, unlisted: score });
-  const [present, ...later] = withLive(table, wheel, live);
-  assert.deepEqual([present.readings[row], present.reportCounts[row]], [75, 2]);
+  const live = newsFrom(toIso(THIS_HOUR), {
+    live: { [table.venues[row].id]: score, unlisted: score },
+  });
+  const [present, ...later] = withNews(table, wheel, live);
+  assert.deepEqual([present.readings[row], present.grades[row]], [75, LIVE]);
   assert.deepEqual(later, wheel.slice(1));
   assert.equal(wheel[0].readings[row], CLOSED);
 
   const nextHour = wheelAt(table, forecasts, FRIDAY_EVENING + HOUR_MS);
-  assert.equal(withLive(table, nextHour, live), nextHour);
-  assert.equal(withLive(table, wheel, null), wheel);
-});
-
-const anyHour = fc.integer({ min: -1, max: 1 }).map((step) => toIso(THIS_HOUR + step * HOUR_MS));
-const anyVenue = fc.constantFrom("a", "b", "c");
-const liveScore = { score: anyScore, reportCount: fc.integer({ min: 2, max: 9 }) };
-const anyEvent = fc.oneof(
-  fc.record({ type: fc.constant("venues.changed") }),
-  fc.record({
-    type: fc.constant("live.snapshot"),
-    hourStart: anyHour,
-    live: fc.dictionary(anyVenue, fc.record(liveScore)),
-  }),
-  fc.record({
-    type: fc.constant("score.updated"),
-    hourStart: anyHour,
-    venueId: anyVenue,
-    source: fc.constantFrom("live", "forecast"),
-    ...liveScore,
-  }),
-);
-
-function afterOne(live, { type, hourStart, venueId, source, score, reportCount, ...event }) {
-  if (type === "live.snapshot") return liveFrom(hourStart, event.live);
-  if (type !== "score.updated" || (live && Date.parse(hourStart) < live.hourStart)) return live;
-  const { [venueId]: _, ...others } = live?.hourStart === Date.parse(hourStart) ? live.scores : {};
-  const own = source === "live" ? { [venueId]: { score, reportCount } } : {};
-  return liveFrom(hourStart, { ...others, ...own });
-}
-
-test("a frame of events equals its events one by one, and changes none of its inputs", () => {
-  const start = liveFrom(toIso(THIS_HOUR), { a: { score: 10, reportCount: 2 } });
-  forAll(fc.constantFrom(null, start), fc.array(anyEvent), (live, events) => {
-    const before = JSON.stringify([live, events]);
-    assert.deepEqual(
-      structuredClone(applyEvents(live, events)),
-      structuredClone(events.reduce(afterOne, live)),
-    );
-    assert.equal(JSON.stringify([live, events]), before);
-  });
-  assert.equal(applyEvents(start, [{ type: "venues.changed" }]), start);
+  assert.equal(withNews(table, nextHour, live), nextHour);
+  assert.equal(withNews(table, wheel, null), wheel);
 });

@@ -1,0 +1,32 @@
+import { spotsPerWorld } from "./heatScale.js";
+
+// A block of three by three such cells is about the disc that a heat point stands for.
+const CELLS_PER_SPOT = 1.5;
+// Cells this far apart share a key, which keeps keys small and costs a rare tie-break at most.
+const KEY_SIDE = 1 << 15;
+const AROUND = [-KEY_SIDE, 0, KEY_SIDE].flatMap((line) => [line - 1, line, line + 1]);
+
+/** A selection's rows, those with the most neighbours at a zoom first. Kept for the next pan. */
+export function rowsByNeighbours({ table, rows, byNeighbours }, zoomLevel) {
+  byNeighbours[zoomLevel] ??= sortRows(table, rows, spotsPerWorld(zoomLevel) * CELLS_PER_SPOT);
+  return byNeighbours[zoomLevel];
+}
+
+function sortRows({ x, y }, rows, scale) {
+  const cells = new Map();
+  for (let i = 0; i < rows.length; i++) {
+    const row = rows[i];
+    const key =
+      ((y[row] * scale) & (KEY_SIDE - 1)) * KEY_SIDE + ((x[row] * scale) & (KEY_SIDE - 1));
+    const cell = cells.get(key);
+    if (cell) cell.push(row);
+    else cells.set(key, [row]);
+  }
+  const cellsByCount = [];
+  cells.forEach((cell, key) => {
+    let count = 0;
+    for (let i = 0; i < AROUND.length; i++) count += cells.get(key + AROUND[i])?.length ?? 0;
+    (cellsByCount[count] ??= []).push(cell);
+  });
+  return Int32Array.from(cellsByCount.reverse().flat(2));
+}
