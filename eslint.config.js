@@ -20,6 +20,7 @@ export default defineConfig([
       "import/resolver": { typescript: { extensions: [".js", ".json"] } },
     },
     rules: {
+      "import/named": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",

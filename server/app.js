@@ -9,8 +9,10 @@ import {
 } from "fastify-type-provider-zod";
 import { accountRoutes } from "./accounts/routes.js";
 import { cityRoutes } from "./cities/routes.js";
+import { Faults } from "./faults.js";
 import { favouriteRoutes } from "./favourites/routes.js";
 import { feedbackRoutes } from "./feedback/routes.js";
+import { startHousekeeping } from "./housekeeping.js";
 import { healthRoutes } from "./http/health.js";
 import { guardRoutes } from "./http/access.js";
 import { answerError, answerUnreadable } from "./http/errors.js";
@@ -18,7 +20,7 @@ import { previewRoutes } from "./http/preview.js";
 import { liveRoutes } from "./live/routes.js";
 import { notFound } from "./refusal.js";
 import { reportRoutes } from "./reports/routes.js";
-import { Atlas } from "./scores/atlas.js";
+import { CityDirectory } from "./scores/cityDirectory.js";
 import { mapRoutes } from "./scores/routes.js";
 import { venueRoutes } from "./venues/routes.js";
 import { voteRoutes } from "./votes/routes.js";
@@ -56,11 +58,13 @@ export async function buildApp({ db, clock, settings, demo = null, logger = fals
   app.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
   acceptEmptyJson(app);
 
-  const atlas = new Atlas({ db, clock, log: app.log });
-  await atlas.start();
-  app.decorate("atlas", atlas);
-  app.addHook("onClose", () => atlas.stop());
-  const services = { db, clock, settings, demo, atlas };
+  const faults = new Faults(app.log);
+  const directory = new CityDirectory({ db, clock, faults });
+  await directory.start();
+  const housekeeping = await startHousekeeping({ db, clock, faults });
+  app.decorate("directory", directory).decorate("housekeeping", housekeeping);
+  app.addHook("onClose", () => Promise.all([directory.stop(), housekeeping.stop()]));
+  const services = { db, clock, settings, demo, directory, faults };
 
   await app.register(swagger, {
     transform: jsonSchemaTransform,

@@ -18,21 +18,23 @@ const REFUSALS = {
   too_many_requests: [429, "Too many attempts; try again later"],
   server_error: [500, "Something went wrong on the server"],
   database_unavailable: [503, "The database is unavailable; try again shortly"],
+  degraded: [503, "Some of the server's work is failing; see its log"],
 };
 
 export const REFUSAL_CODES = Object.keys(REFUSALS);
 
-/** A "no" meant for the caller. `details` may hold `message`, `fields` and `nextAllowedAt`. */
+/** A "no" meant for the caller. `details` may hold `message`, `fields`, `failing` and `nextAllowedAt`. */
 export class Refusal extends Error {
   constructor(code, details = {}) {
     const [statusCode, usualMessage] = REFUSALS[code];
-    const { message = usualMessage, fields, nextAllowedAt } = details;
+    const { message = usualMessage, fields, failing, nextAllowedAt } = details;
     super(message);
     this.statusCode = statusCode;
     this.body = {
       code,
       message,
       fields,
+      failing,
       nextAllowedAt: nextAllowedAt && new Date(nextAllowedAt).toISOString(),
     };
   }

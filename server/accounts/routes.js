@@ -11,7 +11,7 @@ import { checkCredentials, deleteUser, registerUser, setLocale } from "./users.j
 const session = records.answer({ token: z.string(), user: records.user });
 const profile = records.answer({ user: records.user, voteCityId: id.nullable() });
 
-export function accountRoutes(app, { db, clock, settings, atlas }) {
+export function accountRoutes(app, { db, clock, settings, directory }) {
   const signInBy = (findUser) => async (request) => {
     await countAddressAttempt(db, request.ip, settings.authAttemptsPerMinute, clock.now());
     const user = await findUser(db, request.body, clock.now());
@@ -60,7 +60,7 @@ export function accountRoutes(app, { db, clock, settings, atlas }) {
     "/me",
     forMembers("Delete the caller's account", { response: records.nothing }),
     async ({ user }, reply) => {
-      await atlas.show(deleteUser(db, user));
+      await directory.show(deleteUser(db, user));
       return reply.code(204).send();
     },
   );

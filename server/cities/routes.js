@@ -13,16 +13,16 @@ const catalogue = answer({
   cities: z.array(city),
 });
 
-export function cityRoutes(app, { db, clock, demo, atlas }) {
+export function cityRoutes(app, { db, clock, demo, directory }) {
   app.get(
     "/cities",
     forGuests("List live and candidate cities", { response: catalogue }),
     async () => ({
       now: toIso(clock.now()),
-      databaseId: atlas.databaseId,
+      databaseId: directory.databaseId,
       demo: demo !== null,
       demoStart: demo,
-      cities: atlas.cities,
+      cities: directory.cities,
     }),
   );
 
@@ -30,7 +30,7 @@ export function cityRoutes(app, { db, clock, demo, atlas }) {
     "/curator/cities",
     forCurators("Add a candidate city", { body: candidateInput, response: answer({ city }, 201) }),
     async ({ body }, reply) => {
-      const created = await atlas.show(createCandidate(db, body));
+      const created = await directory.show(createCandidate(db, body));
       reply.code(201);
       return { city: created };
     },
@@ -43,14 +43,16 @@ export function cityRoutes(app, { db, clock, demo, atlas }) {
       body: candidateInput.partial(),
       response: answer({ city }),
     }),
-    async ({ params, body }) => ({ city: await atlas.show(updateCandidate(db, params.id, body)) }),
+    async ({ params, body }) => ({
+      city: await directory.show(updateCandidate(db, params.id, body)),
+    }),
   );
 
   app.delete(
     "/curator/cities/:id",
     forCurators("Remove a candidate city and free its votes", { params: byId, response: nothing }),
     async ({ params }, reply) => {
-      await atlas.show(removeCandidate(db, params.id));
+      await directory.show(removeCandidate(db, params.id));
       return reply.code(204).send();
     },
   );

@@ -1,8 +1,13 @@
 import { Migrator, SqliteAdapter, sql } from "kysely";
 import * as core from "./migrations/001-core.js";
 import * as addresses from "./migrations/002-addresses.js";
+import * as revisions from "./migrations/003-revisions.js";
 
-const MIGRATIONS = { "001-core": core, "002-addresses": addresses };
+export const MIGRATIONS = {
+  "001-core": core,
+  "002-addresses": addresses,
+  "003-revisions": revisions,
+};
 
 export async function migrate(db) {
   if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return migrateToLatest(db);

@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { GRADE_NAMES, NO_EVIDENCE } from "#domain/evidence.js";
+import { favouriteOfEvidence } from "#domain/favourite.js";
 import { id } from "#domain/inputs.js";
 import { asUser } from "../accounts/asUser.js";
 import { forMembers } from "../http/access.js";
@@ -10,14 +12,14 @@ const params = z.object({ venueId: id });
 
 const favourite = z.object({
   venue: records.venue,
-  ...records.venueScore.pick({ source: true, reportCount: true }).shape,
+  ...records.venueScore.omit({ venueId: true, hourStart: true }).shape,
   score: records.score.nullable().describe("Null for an archived venue"),
   open: z.boolean(),
+  grade: z.enum(GRADE_NAMES),
+  lean: z.int(),
 });
 
-const ARCHIVED = { score: null, source: "forecast", reportCount: 0, open: false };
-
-export function favouriteRoutes(app, { db, clock, atlas }) {
+export function favouriteRoutes(app, { db, clock, directory }) {
   app.get(
     "/favourites",
     forMembers("List the caller's favourites, newest first", {
@@ -66,10 +68,7 @@ export function favouriteRoutes(app, { db, clock, atlas }) {
   );
 
   async function withScore(venue) {
-    if (venue.status === "archived") return { venue, ...ARCHIVED };
-    const map = await atlas.mapWith(venue);
-    const open = map.isOpenNow(venue.id);
-    const { score, source, reportCount } = map.scoreOf(venue.id);
-    return { venue, score: open ? score : 0, source, reportCount, open };
+    const map = venue.status === "active" ? await directory.mapWith(venue.id) : null;
+    return { venue, ...favouriteOfEvidence(map?.model.evidenceOf(venue.id) ?? NO_EVIDENCE) };
   }
 }

@@ -1,13 +1,16 @@
 import { z } from "zod";
+import { Refusal } from "../refusal.js";
 import { forGuests } from "./access.js";
 import { answer } from "./records.js";
 
-export function healthRoutes(app, { db }) {
+export function healthRoutes(app, { db, faults }) {
   app.get(
     "/health",
-    forGuests("Check that the database answers", { response: answer({ ok: z.boolean() }) }),
+    forGuests("Check the database and every city", { response: answer({ ok: z.boolean() }) }),
     async () => {
       await db.selectFrom("installation").select("databaseId").execute();
+      const failing = faults.list();
+      if (failing.length > 0) throw new Refusal("degraded", { failing });
       return { ok: true };
     },
   );

@@ -6,6 +6,7 @@ import {
   LOCALES,
   id,
   instant,
+  reportInput,
   venueInput,
 } from "#domain/inputs.js";
 import { REFUSAL_CODES } from "../refusal.js";
@@ -20,6 +21,7 @@ export const refusal = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
   nextAllowedAt: instant.optional(),
+  failing: z.array(z.string()).optional(),
 });
 
 export const user = z.object({
@@ -49,12 +51,16 @@ export const venueStatus = z.enum(["active", "archived"]);
 export const venue = venueInput.extend({ id, status: venueStatus, updatedAt: instant });
 
 export const score = z.int().min(0).max(100);
+export const reportedAt = instant.describe("Of the newest report, floored to 5 minutes");
+export const unconfirmed = z.object({ level: reportInput.shape.level, reportedAt });
 export const venueScore = z.object({
   venueId: id,
   hourStart: instant,
   score,
   source: z.enum(["live", "forecast"]),
   reportCount: z.int(),
+  reportedAt: reportedAt.optional(),
+  unconfirmed: unconfirmed.optional(),
 });
 
 export const proposal = z.object({ id, userId: id, text: z.string(), createdAt: instant });

@@ -6,21 +6,20 @@ const AS_TEXT = { binary: false };
 
 /** The sockets that watch one city. Events that come close together leave as one frame. */
 export class Room {
-  #map;
+  #city;
   #sockets = new Set();
   #awaitingPong = new WeakSet();
   #pending = new Map();
   #scheduled = false;
   #restUntil = 0;
 
-  constructor(map) {
-    this.#map = map;
-    map.on("event", (event) => this.#publish(event));
+  constructor(city) {
+    this.#city = city;
+    city.on("event", (event) => this.#publish(event));
   }
 
   join(socket) {
-    this.#map.keepTime();
-    socket.send(JSON.stringify([this.#map.liveSnapshot()]));
+    socket.send(JSON.stringify([this.#city.map.model.snapshot()]));
     socket.on("pong", () => this.#awaitingPong.delete(socket));
     socket.on("close", () => this.#sockets.delete(socket));
     this.#sockets.add(socket);

@@ -10,7 +10,7 @@ const FRAMES_PER_HEARTBEAT = 20;
 const UPGRADE_WITHIN_MS = 1000;
 const GOING_AWAY = 1001;
 
-export async function liveRoutes(app, { atlas }) {
+export async function liveRoutes(app, { directory }) {
   const rooms = new Map();
   const heartbeat = setInterval(() => rooms.forEach((room) => room.beat()), HEARTBEAT_MS);
 
@@ -35,7 +35,8 @@ export async function liveRoutes(app, { atlas }) {
     url: "/live",
     schema: { summary: "Follow a city's live scores over a WebSocket", querystring: inCity },
     async preHandler({ query: { cityId } }) {
-      if (!rooms.has(cityId)) rooms.set(cityId, new Room(atlas.mapOf(cityId)));
+      directory.mapOf(cityId).model.keepTime();
+      if (!rooms.has(cityId)) rooms.set(cityId, new Room(directory.liveCity(cityId)));
     },
     async handler() {
       throw new Refusal("invalid_input", { fields: { request: "Connect with a WebSocket" } });

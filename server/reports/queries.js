@@ -1,12 +1,10 @@
 import { reportRefusal } from "#domain/limits.js";
-import { LIVE_WINDOW_MS } from "#domain/liveScore.js";
 import { DAY_MS } from "#domain/time.js";
 import { asUser } from "../accounts/asUser.js";
-import { inBatches } from "../db/batches.js";
 import { randomId } from "../db/ids.js";
 import { Refusal, notFound } from "../refusal.js";
 
-/** Checks the limits and stores a report, in one transaction. Returns the venue. */
+/** Checks the limits and stores a report, in one transaction. */
 export function storeReport(db, clock, userId, { venueId, level, lat, lon }) {
   return asUser(db, userId, async (trx) => {
     const thisVenue = trx.selectFrom("venues").where("id", "=", venueId);
@@ -37,40 +35,7 @@ export function storeReport(db, clock, userId, { venueId, level, lat, lon }) {
       .insertInto("reports")
       .values({ cityId: venue.cityId, number, venueId, level, reportedAt: now, ...reporter })
       .execute();
-    return venue;
   });
-}
-
-/** The reports that can still count at an instant, or that came after it. */
-export function selectReports(db, instant) {
-  return db
-    .selectFrom("reports")
-    .select(["number", "venueId", "reporterKey", "level", "reportedAt"])
-    .where("reportedAt", ">", instant - LIVE_WINDOW_MS);
-}
-
-/**
- * All the `reports` that still count, for each venue reported on after a number or, with no number,
- * for the whole city; and the `lastNumber` up to which none is missing.
- */
-export async function readReportsAfter(db, cityId, number, now) {
-  const recent = selectReports(db, now);
-  if (number === undefined) {
-    const reports = await recent.where("cityId", "=", cityId).execute();
-    return { reports, lastNumber: lastNumberOf(reports) };
-  }
-  // Not one join: PostgreSQL would scan the table for it whenever it lacks statistics.
-  const added = await db
-    .selectFrom("reports")
-    .select(["number", "venueId"])
-    .where("cityId", "=", cityId)
-    .where("number", ">", number)
-    .execute();
-  const batches = [];
-  for (const ids of inBatches([...groupByVenue(added).keys()])) {
-    batches.push(await recent.where("venueId", "in", ids).execute());
-  }
-  return { reports: batches.flat(), lastNumber: lastNumberOf(added) };
 }
 
 /** Cuts a user's reports loose. A key per venue keeps every score as it was, but links no trail. */
@@ -89,17 +54,4 @@ export async function anonymiseReports(trx, userId) {
       .where("venueId", "=", venueId)
       .execute();
   }
-}
-
-export function groupByVenue(rows) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (groups.has(row.venueId)) groups.get(row.venueId).push(row);
-    else groups.set(row.venueId, [row]);
-  }
-  return groups;
-}
-
-function lastNumberOf(reports) {
-  return reports.reduce((last, { number }) => Math.max(last, number), 0);
 }

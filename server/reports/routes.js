@@ -1,9 +1,10 @@
 import { reportInput } from "#domain/inputs.js";
 import { forMembers } from "../http/access.js";
 import { venueScore } from "../http/records.js";
+import { Refusal } from "../refusal.js";
 import { storeReport } from "./queries.js";
 
-export function reportRoutes(app, { db, clock, atlas }) {
+export function reportRoutes(app, { db, clock, directory }) {
   app.post(
     "/reports",
     forMembers("Report how crowded a venue is", {
@@ -11,12 +12,14 @@ export function reportRoutes(app, { db, clock, atlas }) {
       response: { 201: venueScore },
     }),
     async ({ user, body }, reply) => {
-      const venue = await storeReport(db, clock, user.id, body);
-      const map = await atlas.mapWith(venue);
+      // Looked for first, so that no report is stored and then refused.
+      const map = await directory.mapWith(body.venueId);
+      if (!map) throw new Refusal("database_unavailable");
+      await storeReport(db, clock, user.id, body);
       // The report stands even if the database now goes away; the next poll will show it.
-      await map.followReports().catch(() => {});
+      await map.follower.followReports().catch(() => {});
       reply.code(201);
-      return map.scoreOf(venue.id);
+      return map.model.scoreOf(body.venueId);
     },
   );
 }

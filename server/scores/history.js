@@ -1,9 +1,10 @@
+import { setImmediate as letRequestsRun } from "node:timers/promises";
 import { learnedScore, withSample } from "#domain/forecast.js";
 import { historySample } from "#domain/liveScore.js";
 import { scheduleOf } from "#domain/schedule.js";
 import { DAY_MS, HOUR_MS, hourStartOf, slotOf } from "#domain/time.js";
 import { inBatches } from "../db/batches.js";
-import { groupByVenue, selectReports } from "../reports/queries.js";
+import { groupByVenue, selectReportsCountingAt } from "../reports/reading.js";
 import { venueOfRow } from "../venues/rows.js";
 
 /** Adds every ended hour to the city's history, once, and returns the instant that it reached. */
@@ -20,6 +21,17 @@ export async function sampleEndedHours(db, city, sampledUntil, now) {
 export const recentSlots = (hourStart, zone) =>
   [0, 1, 2].map((ago) => slotOf(hourStart - ago * HOUR_MS, zone));
 
+export async function readHistory(db, cityId, slots, venueIds) {
+  const rows = await db
+    .selectFrom("history")
+    .select(["venueId", "slot", "samples", "lastHourStart"])
+    .where("cityId", "=", cityId)
+    .where("slot", "in", slots)
+    .where("venueId", "in", venueIds)
+    .execute();
+  return rows.map((row) => ({ ...row, samples: JSON.parse(row.samples) }));
+}
+
 async function sampleNextHour(trx, city, present) {
   const thisCity = trx.updateTable("cities").where("id", "=", city.id);
   // A write takes the lock, so that servers take turns and each sees how far the last one got.
@@ -29,8 +41,7 @@ async function sampleNextHour(trx, city, present) {
     .executeTakeFirstOrThrow();
   if (sampledUntil >= present) return sampledUntil;
 
-  const next = await selectReports(trx, sampledUntil)
-    .where("cityId", "=", city.id)
+  const next = await selectReportsCountingAt(trx, city.id, sampledUntil)
     .orderBy("reportedAt")
     .limit(1)
     .executeTakeFirst();
@@ -45,23 +56,14 @@ async function sampleNextHour(trx, city, present) {
 }
 
 async function sampleHour(trx, city, hourStart) {
-  const reports = await selectReports(trx, hourStart)
-    .where("cityId", "=", city.id)
+  const reports = await selectReportsCountingAt(trx, city.id, hourStart)
     .where("reportedAt", "<", hourStart + HOUR_MS)
     .execute();
   const reportsByVenue = groupByVenue(reports);
   const slots = recentSlots(hourStart, city.timezone);
   for (const ids of inBatches([...reportsByVenue.keys()])) {
     const venues = await trx.selectFrom("venues").selectAll().where("id", "in", ids).execute();
-    const historyByVenue = groupByVenue(
-      await trx
-        .selectFrom("history")
-        .selectAll()
-        .where("cityId", "=", city.id)
-        .where("slot", "in", slots)
-        .where("venueId", "in", ids)
-        .execute(),
-    );
+    const historyByVenue = groupByVenue(await readHistory(trx, city.id, slots, ids));
     const rows = venues.flatMap((row) =>
       historyRowAfter(
         city,
@@ -72,12 +74,13 @@ async function sampleHour(trx, city, hourStart) {
       ),
     );
     if (rows.length > 0) await storeHistory(trx, rows);
+    await letRequestsRun();
   }
 }
 
 function historyRowAfter(city, venue, hourStart, reports, history = []) {
   const rowAt = (slot) => history.find((row) => row.slot === slot);
-  const samplesAt = (slot) => JSON.parse(rowAt(slot)?.samples ?? "[]");
+  const samplesAt = (slot) => rowAt(slot)?.samples ?? [];
   const slot = slotOf(hourStart, city.timezone);
   // The night that the clocks go back, one slot comes twice.
   if (hourStart - rowAt(slot)?.lastHourStart < DAY_MS) return [];

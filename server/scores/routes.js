@@ -3,7 +3,7 @@ import { id, instant } from "#domain/inputs.js";
 import { DAY_MS, hourStartOf } from "#domain/time.js";
 import { forGuests } from "../http/access.js";
 import { sendDocument } from "../http/document.js";
-import { answer, inCity, score, venue } from "../http/records.js";
+import { answer, inCity, reportedAt, score, unconfirmed, venue } from "../http/records.js";
 import { Refusal } from "../refusal.js";
 
 const FURTHEST_AHEAD_MS = 7 * DAY_MS;
@@ -15,18 +15,24 @@ const scores = answer({
   ownHistory: z
     .record(id, z.int())
     .describe("Bit n is set when hour n rests on the venue's own history"),
-  live: z.record(id, z.object({ score, reportCount: z.int() })),
+  leans: z
+    .record(id, z.array(z.int()))
+    .describe("Points by which a venue tends to differ from its forecast, by hour"),
+  live: z.record(id, z.object({ score, reportCount: z.int(), reportedAt })),
+  unconfirmed: z.record(id, unconfirmed),
 });
 
-export function mapRoutes(app, { atlas, clock }) {
+export function mapRoutes(app, { directory, clock }) {
   app.get(
     "/venues",
     forGuests("List a city's active venues", {
       querystring: inCity,
       response: answer({ venues: z.array(venue) }),
     }),
-    (request, reply) =>
-      sendDocument(request, reply, atlas.mapOf(request.query.cityId).listing.forGoers),
+    async (request, reply) => {
+      const { listing } = directory.mapOf(request.query.cityId).answers;
+      sendDocument(request, reply, await listing.forGoers());
+    },
   );
 
   app.get(
@@ -36,16 +42,20 @@ export function mapRoutes(app, { atlas, clock }) {
       response: scores,
     }),
     async (request, reply) => {
-      const map = atlas.mapOf(request.query.cityId);
-      const from = request.query.from ? hourAsked(request.query.from, map.city) : 0;
-      sendDocument(request, reply, await map.scoresDocument(from));
+      const map = directory.mapOf(request.query.cityId);
+      sendDocument(request, reply, await scoresFrom(map, request.query.from));
     },
   );
 
-  function hourAsked(from, city) {
+  function scoresFrom({ model, follower, answers }, from) {
     const now = clock.now();
-    const hourStart = hourStartOf(Math.max(now, Date.parse(from)), city.timezone);
-    if (hourStart <= now + FURTHEST_AHEAD_MS) return hourStart;
-    throw new Refusal("invalid_input", { fields: { from: "Ask for at most 7 days ahead" } });
+    const hourStart = from
+      ? hourStartOf(Math.max(now, Date.parse(from)), model.city.timezone)
+      : now;
+    if (hourStart <= now) return answers.presentScores();
+    if (hourStart > now + FURTHEST_AHEAD_MS) {
+      throw new Refusal("invalid_input", { fields: { from: "Ask for at most 7 days ahead" } });
+    }
+    return follower.readWheelFrom(hourStart).then(() => answers.laterScores(hourStart));
   }
 }

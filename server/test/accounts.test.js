@@ -107,7 +107,9 @@ test("deleting an account leaves nothing of the person and changes no score", as
     await server.call("PUT", "/vote", { ...voter, body: { cityId: "berlin" } });
   }
   const before = await server.scores();
-  assert.deepEqual(before.live, { [shared.id]: { score: 75, reportCount: 2 } });
+  assert.deepEqual(before.live, {
+    [shared.id]: { score: 75, reportCount: 2, reportedAt: "2027-01-08T20:40:00.000Z" },
+  });
 
   for (const leaver of [ana, ben]) await server.call("DELETE", "/me", leaver);
 

@@ -72,7 +72,12 @@ test("the demo ignores the database settings and starts at Friday 21:10, live", 
   const format = { timeZone: "Europe/Paris", weekday: "long", hour: "numeric", minute: "numeric" };
   assert.match(new Date(catalogue.now).toLocaleString("en-GB", format), /^Friday,? 21:1/);
   assert.deepEqual([catalogue.demo, catalogue.demoStart.cityId], [true, "strasbourg"]);
-  assert.notDeepEqual((await demo.call("GET", "/scores?cityId=strasbourg")).body.live, {});
+  const scores = (await demo.call("GET", "/scores?cityId=strasbourg")).body;
+  for (const kind of ["live", "unconfirmed", "ownHistory", "leans"])
+    assert.notDeepEqual(scores[kind], {}, kind);
+  assert.ok(
+    Object.keys(scores.forecasts).some((id) => !scores.ownHistory[id] && !scores.leans[id]),
+  );
 
   const [, email, password] = /curator: (\S+) \/ (\S+)/.exec(demo.output.stdout);
   const { body } = await demo.call("POST", "/auth/login", { body: { email, password } });

@@ -77,7 +77,15 @@ test("an archived venue leaves the map but stays a favourite, and can be restore
   const { forecasts, live } = await server.scores();
   assert.deepEqual([forecasts, live], [{}, {}]);
   assert.deepEqual((await server.call("GET", "/favourites", ana)).body.favourites, [
-    { venue, score: null, source: "forecast", reportCount: 0, open: false },
+    {
+      venue,
+      score: null,
+      source: "forecast",
+      reportCount: 0,
+      open: false,
+      grade: "typical",
+      lean: 0,
+    },
   ]);
 
   await server.editVenue(curator, venue, { status: "active" });

@@ -15,8 +15,25 @@ test("favourites are each user's own, across cities, newest first, with their le
   await server.call("DELETE", `/favourites/${bar.id}`, ben);
 
   assert.deepEqual(await list(ana), [
-    { venue: notYetOpen, score: 0, source: "forecast", reportCount: 0, open: false },
-    { venue: bar, score: 75, source: "live", reportCount: 2, open: true },
+    {
+      venue: notYetOpen,
+      score: 0,
+      source: "forecast",
+      reportCount: 0,
+      open: false,
+      grade: "typical",
+      lean: 0,
+    },
+    {
+      venue: bar,
+      score: 75,
+      source: "live",
+      reportCount: 2,
+      reportedAt: "2027-01-08T20:10:00.000Z",
+      open: true,
+      grade: "live",
+      lean: 0,
+    },
   ]);
   assert.deepEqual(await list(ben), []);
   await server.call("DELETE", `/favourites/${bar.id}`, ana);

@@ -84,7 +84,7 @@ test("scores take at most 20 gzipped bytes a venue, with varied history", async 
   const paris = await readLiveCity(db, "paris");
   const districts = DISTRICTS.paris.map((one) => ({ ...one, venues: Math.ceil(one.venues / 3) }));
   const venues = await populateCity(db, paris, districts, createChance(0.5), FRIDAY_EVENING);
-  await app.atlas.sync();
+  await app.directory.sync();
   const { rawPayload } = await app.inject({ url: "/scores?cityId=paris", headers: GZIP });
   const { ownHistory } = JSON.parse(gunzipSync(rawPayload));
   assert.ok(Object.keys(ownHistory).length > venues.length / 2);

@@ -21,8 +21,8 @@ async function startFragile(t) {
 
 async function assertRecovers({ server, bar, ana }) {
   await eventually(async () => assert.equal((await server.report(ana, bar, 4)).status, 201));
-  assert.equal((await server.call("GET", "/health")).status, 200);
   await eventually(async () => {
+    assert.equal((await server.call("GET", "/health")).status, 200);
     const samples = (await rowsOf(server.db, "history")).map((row) => row.samples);
     assert.deepEqual(samples, ["[75]"], "the hour that ended meanwhile is caught up");
   });

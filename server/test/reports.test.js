@@ -22,10 +22,13 @@ test("two people make a venue live, and one does not", async (t) => {
       score: 75,
       source: "live",
       reportCount: 2,
+      reportedAt: toIso(FRIDAY_EVENING),
     },
   });
   await eventually(async () => {
-    assert.deepEqual((await server.scores()).live, { [bar.id]: { score: 75, reportCount: 2 } });
+    assert.deepEqual((await server.scores()).live, {
+      [bar.id]: { score: 75, reportCount: 2, reportedAt: toIso(FRIDAY_EVENING) },
+    });
   });
 });
 

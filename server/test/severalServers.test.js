@@ -20,7 +20,8 @@ test("a report or an edit on one server reaches the sockets and answers of all",
   const watchers = await Promise.all(servers.map((server) => watchCity(t, server)));
   await servers[0].report(ana, bar, 4);
   assert.equal((await servers[1].report(ben, bar, 4)).body.source, "live");
-  for (const watcher of watchers) assert.equal((await watcher.next("score.updated")).score, 75);
+  for (const watcher of watchers)
+    assert.equal((await watcher.next("score.updated", "live")).score, 75);
 
   const curator = await servers[2].signUp("cleo", "curator");
   await servers[2].editVenue(curator, bar, { name: "Renamed" });
@@ -61,5 +62,5 @@ test("servers that start together on an empty database share it", async (t) => {
   const scratch = await createScratchDatabase();
   const servers = await Promise.all(times(3, () => startServer(t, { scratch })));
   t.after(scratch.drop);
-  assert.equal(new Set(servers.map(({ app }) => app.atlas.databaseId)).size, 1);
+  assert.equal(new Set(servers.map(({ app }) => app.directory.databaseId)).size, 1);
 });

@@ -18,11 +18,15 @@ const countIs = (server, count) =>
 test("a report reaches its city's sockets, and a late one starts from the snapshot", async (t) => {
   const { server, bar, bothReport } = await startAtBar(t);
   const [paris, kyiv] = [await watchCity(t, server), await watchCity(t, server, "kyiv")];
-  assert.deepEqual(paris.frames, [[{ type: "live.snapshot", hourStart, live: {} }]]);
+  assert.deepEqual(paris.frames, [
+    [{ type: "live.snapshot", hourStart, live: {}, unconfirmed: {} }],
+  ]);
   const { body } = await bothReport(4);
-  assert.deepEqual(await paris.next("score.updated"), { type: "score.updated", ...body });
+  assert.deepEqual(await paris.next("score.updated", "live"), { type: "score.updated", ...body });
   const { snapshot } = await watchCity(t, server);
-  assert.deepEqual(snapshot.live, { [bar.id]: { score: 75, reportCount: 2 } });
+  assert.deepEqual(snapshot.live, {
+    [bar.id]: { score: 75, reportCount: 2, reportedAt: body.reportedAt },
+  });
   assert.deepEqual(kyiv.unread, []);
   await assert.rejects(watchCity(t, server, "berlin"), /404/);
 });
@@ -76,12 +80,12 @@ test("a socket that never reads is dropped once its backlog is large", async (t)
   // Real events would take hours to fill the kernel's buffers.
   const bulky = { type: "bulk", filler: "x".repeat(500_000) };
   for (let sent = 0; sent < 200 && (await connectionsOf(server)) > 1; sent++) {
-    server.app.atlas.mapOf("paris").emit("event", bulky);
+    server.app.directory.liveCity("paris").emit("event", bulky);
     await healthy.next("bulk");
   }
   await countIs(server, 1);
   await bothReport(4);
-  assert.equal((await healthy.next("score.updated")).score, 75);
+  assert.equal((await healthy.next("score.updated", "live")).score, 75);
 });
 
 test("sockets that flood or send a large frame are dropped, and the others go on", async (t) => {
@@ -99,7 +103,7 @@ test("sockets that flood or send a large frame are dropped, and the others go on
     await closed;
   }
   await bothReport(4);
-  assert.equal((await healthy.next("score.updated")).score, 75);
+  assert.equal((await healthy.next("score.updated", "live")).score, 75);
 });
 
 test("an upgrade asked of another route does not keep its connection", async (t) => {

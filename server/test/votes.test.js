@@ -46,6 +46,7 @@ test("removing or launching a candidate frees its votes", async (t) => {
   await vote(voters[1], "lyon");
   const place = { centerLat: 52.52, centerLon: 13.4, radiusKm: 20, timezone: "Europe/Berlin" };
   await launchCity(server.db, "berlin", place);
+  await server.app.directory.sync();
   await server.call("DELETE", "/curator/cities/lyon", voters[0]);
   assert.deepEqual([await counts(), await rowsOf(server.db, "votes")], [{}, []]);
   assert.equal((await server.call("GET", "/scores?cityId=berlin")).status, 200);

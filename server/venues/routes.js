@@ -17,7 +17,7 @@ const geocoded = answer({
   candidates: z.array(point.extend({ address: z.string() })),
 });
 
-export function venueRoutes(app, { db, clock, atlas }) {
+export function venueRoutes(app, { db, clock, directory }) {
   const geocoder = createGeocoder(db);
 
   app.get(
@@ -28,8 +28,9 @@ export function venueRoutes(app, { db, clock, atlas }) {
     }),
     async (request, reply) => {
       // A curator edits from this list, so it must hold what other servers have just stored.
-      await atlas.sync();
-      sendDocument(request, reply, await atlas.mapOf(request.query.cityId).listing.forCurators());
+      await directory.sync([request.query.cityId]);
+      const { listing } = directory.mapOf(request.query.cityId).answers;
+      sendDocument(request, reply, await listing.forCurators());
     },
   );
 
@@ -37,7 +38,7 @@ export function venueRoutes(app, { db, clock, atlas }) {
     "/curator/venues",
     forCurators("Create a venue", { body: venueInput, response: answer({ venue }, 201) }),
     async ({ body }, reply) => {
-      const created = await atlas.show(createVenue(db, body, clock.now()));
+      const created = await directory.show(createVenue(db, body, clock.now()));
       reply.code(201);
       return { venue: created };
     },
@@ -51,13 +52,13 @@ export function venueRoutes(app, { db, clock, atlas }) {
       response: answer({ venue }),
     }),
     async ({ params, body }) => ({
-      venue: await atlas.show(editVenue(db, params.id, body, clock.now())),
+      venue: await directory.show(editVenue(db, params.id, body, clock.now())),
     }),
   );
 
   app.post(
     "/curator/geocode",
     forCurators("Find an address", { body: geocodeInput, response: geocoded }),
-    async ({ body }) => geocoder.geocode(atlas.mapOf(body.cityId).city, body.address),
+    async ({ body }) => geocoder.geocode(directory.mapOf(body.cityId).model.city, body.address),
   );
 }

@@ -6,9 +6,9 @@ import { nextCursor, pageQuery, readPage, withIsoCreatedAt } from "../http/pagin
 import { answer, inCity, nothing, proposal } from "../http/records.js";
 import { moveVote, storeProposal } from "./queries.js";
 
-export function voteRoutes(app, { db, clock, atlas }) {
+export function voteRoutes(app, { db, clock, directory }) {
   async function vote(user, cityId, reply) {
-    await atlas.show(asUser(db, user.id, (trx) => moveVote(trx, user.id, cityId, clock.now())));
+    await directory.show(asUser(db, user.id, (trx) => moveVote(trx, user.id, cityId, clock.now())));
     return reply.code(204).send();
   }
 

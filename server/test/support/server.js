@@ -83,7 +83,7 @@ export async function startServer(
       await insertAll(trx, "history", history);
       return new Set(added);
     });
-    await app.atlas.sync();
+    await app.directory.sync();
     const rows = await selectVenues(db, venues[0].cityId).execute();
     return rows.filter((row) => ids.has(row.id)).map(venueOfRow);
   }
@@ -98,7 +98,8 @@ export async function startServer(
 
   async function travelTo(instant) {
     time.instant = instant;
-    await app.atlas.sync();
+    await app.directory.sync();
+    await app.housekeeping.run();
   }
 
   return {

@@ -17,9 +17,11 @@ export async function watchCity(t, { url }, cityId = "paris") {
   await once(socket, "open");
   socket.on("error", () => {});
 
-  const next = (type) =>
+  const next = (type, source) =>
     eventually(() => {
-      const index = unread.findIndex((event) => event.type === type);
+      const index = unread.findIndex(
+        (event) => event.type === type && (!source || event.source === source),
+      );
       assert.notEqual(index, -1, `no ${type} event`);
       return unread.splice(index, 1)[0];
     });
