@@ -30,7 +30,8 @@ browserTest("Check 2: live score", async (t) => {
 
   const first = await openApp(t, server, { user });
   await reportBusy(first);
-  await seeText(first, "The venue goes live once a second person reports.");
+  await first.getByText("The venue goes live once a second person reports.").waitFor();
+  await guest.getByRole("dialog").getByText("1 person said Busy, just now").waitFor();
   await reportBusy(
     await openApp(t, server, {
       user: await server.signUp("bea"),

@@ -67,7 +67,7 @@ browserTest("Check 5: hour wheel", async (t) => {
   await page.getByRole("slider").click({ position: { x: 195 + 68, y: 20 } });
   await seeHour(page, "00:00");
   await page.getByTestId("pin").first().click();
-  await page.getByText("Some hours rest on this venue's own history").waitFor();
+  await page.getByText(/own history\. Dashed bars are guesses/).waitFor();
 });
 
 browserTest("Check 6: filters", async (t) => {

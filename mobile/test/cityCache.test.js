@@ -10,14 +10,15 @@ const scores = {
   hourStarts: hours.map((hour) => hour.toISOString()),
   forecasts: { v0000: hours.map(() => 40) },
   ownHistory: {},
+  leans: {},
 };
-const live = { hourStart: NOW, scores: { v0000: { score: 75, reportCount: 2 } } };
+const news = { hourStart: NOW, live: { v0000: { score: 75, reportCount: 2 } }, unconfirmed: {} };
 const keyOf = (name) => `city/1/paris/${name}`;
 
 async function store(cityId) {
   await cityCache.writeVenues(cityId, venues, "tag");
   await cityCache.writeScores(cityId, scores);
-  await cityCache.writeLive(cityId, live, NOW);
+  await cityCache.writeNews(cityId, news, NOW);
 }
 
 const fillDisk = () => AsyncStorage.multiSet.mockRejectedValueOnce(new Error("Disk full"));
@@ -28,7 +29,7 @@ beforeEach(async () => {
 });
 
 test("a city comes back as it was stored, and another does not", async () => {
-  const city = { venues, venuesTag: "tag", scores, live, updatedAt: NOW };
+  const city = { venues, venuesTag: "tag", scores, news, updatedAt: NOW };
   expect(await cityCache.read("paris")).toEqual(city);
   expect(await cityCache.read("kyiv")).toBeNull();
 });

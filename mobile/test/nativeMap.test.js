@@ -6,6 +6,7 @@ import { CLOSED } from "@nightlife/domain/levels.js";
 import { frameView } from "@nightlife/domain/scene/frame.js";
 import { sceneAt } from "@nightlife/domain/scene/scene.js";
 import { selectVenues } from "@nightlife/domain/scene/selection.js";
+import { blankHour, withNews } from "@nightlife/domain/scene/timeline.js";
 import { buildVenueTable } from "@nightlife/domain/scene/venueTable.js";
 import MapCanvas from "../src/components/map/MapCanvas";
 import PinMap from "../src/components/map/PinMap";
@@ -25,9 +26,10 @@ const venues = venuesOnGrid(200);
 const selection = selectVenues(buildVenueTable(venues, { closesBy: null }), NO_FILTERS);
 const handlers = { onCameraChange: jest.fn(), onPinPress: jest.fn(), onClusterPress: jest.fn() };
 
-function sceneOf(readingAt, { camera = STREET, openOnly = false } = {}) {
+function sceneOf(readingAt, { camera = STREET, openOnly = false, news } = {}) {
   const readings = Int8Array.from(venues, (_, row) => readingAt(row));
-  const hour = { readings, reportCounts: new Uint16Array(venues.length) };
+  const guessed = { ...blankHour(selection.table, 0), readings, minute: 22 * 60 };
+  const [hour] = withNews(selection.table, [guessed], { hourStart: 0, ...news });
   return sceneAt(frameView(selection, { ...camera, ...SIZE }, null), hour, openOnly);
 }
 
@@ -61,7 +63,7 @@ describe("heat", () => {
     expect(points).toEqual([...scene.heat, ANCHOR]);
     expect([radius, gradient.colorMapSize]).toEqual([50, 65537]);
     expect(gradient.startPoints.map((stop) => stop * 8192)).toEqual(
-      expect.arrayContaining([0.125, 1.75, 5.25, 15.75]),
+      expect.arrayContaining([0.125, 1.5, 5.5, 26]),
     );
   });
 
@@ -105,8 +107,22 @@ describe("markers", () => {
     const [closed, packed] = markers();
     expect(closed.props.opacity).toBeLessThan(1);
     expect(packed.props).toMatchObject({ pinColor: BAND_COLORS.hot.fill, opacity: 1 });
-    fireEvent.press(screen.getByLabelText("Bar 1, Packed"));
+    fireEvent.press(screen.getByLabelText("Bar 1, Usually packed"));
     expect(handlers.onPinPress).toHaveBeenCalledWith(venues[1]);
+  });
+
+  test("a venue's pin gives way to a question at one report, and to its score at two", () => {
+    const reportedAt = "2027-01-08T21:00:00.000Z";
+    const now = Date.parse("2027-01-08T21:12:00Z");
+    const tell = (news) => screen.rerender(canvas({ scene: sceneOf(() => 72, { news }), now }));
+    open(canvas({ scene: sceneOf(() => 72) }));
+    tell({ unconfirmed: { v0003: { level: 5, reportedAt } } });
+    expect(
+      screen.getByLabelText("Bar 3, Usually busy, 1 person said Packed, 10 min ago"),
+    ).toHaveTextContent("?");
+    tell({ live: { v0003: { score: 0, reportCount: 2, reportedAt } } });
+    expect(screen.getByLabelText("Bar 3, Empty, 0, Live · 10 min ago")).toHaveTextContent("0");
+    expect(markers()).toHaveLength(200);
   });
 
   test("of 200 pins with new scores, only the one that changed band renders again", () => {
@@ -115,7 +131,7 @@ describe("markers", () => {
       canvas({ scene: sceneOf((row) => (row === 7 ? 95 : 58)), userPosition: STREET }),
     );
     expect(calls.marker.mock.calls.map(([pin]) => pin.accessibilityLabel)).toEqual([
-      "Bar 7, Packed",
+      "Bar 7, Usually packed",
     ]);
   });
 

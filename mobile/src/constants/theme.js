@@ -28,17 +28,18 @@ export const MAP_COLORS = {
   streetLabel: "#8493AB",
   districtLabel: "#B4C0D3",
   bubble: "rgba(15, 23, 42, 0.82)",
+  bubbleEdge: "#475569",
   user: COLORS.brand,
   userHalo: "rgba(255, 255, 255, 0.22)",
 };
 
-// `fill` is for shapes, `text` for words on white or on `tint`, `glow` for words on the map.
-const GREY = { fill: "#94A3B8", tint: COLORS.fill, text: COLORS.inkSoft, glow: "#94A3B8" };
+// `fill` is for shapes, `text` for words on white or on `tint`.
+const GREY = { fill: "#94A3B8", tint: COLORS.fill, text: COLORS.inkSoft };
 export const BAND_COLORS = {
-  cool: { fill: "#3B82F6", tint: "#DBEAFE", text: "#1D4ED8", glow: "#93C5FD" },
-  mild: { fill: "#14B8A6", tint: "#CCFBF1", text: "#0F766E", glow: "#5EEAD4" },
-  warm: { fill: "#FBBF24", tint: "#FEF3C7", text: "#92400E", glow: "#FCD34D" },
-  hot: { fill: "#F43F4E", tint: "#FFE4E6", text: "#BE123C", glow: "#FDA4AF" },
+  cool: { fill: "#3B82F6", tint: "#DBEAFE", text: "#1D4ED8" },
+  mild: { fill: "#14B8A6", tint: "#CCFBF1", text: "#0F766E" },
+  warm: { fill: "#FBBF24", tint: "#FEF3C7", text: "#92400E" },
+  hot: { fill: "#F43F4E", tint: "#FFE4E6", text: "#BE123C" },
   closed: GREY,
   no_data: GREY,
 };
@@ -46,6 +47,7 @@ export const BAND_COLORS = {
 export const TONES = {
   brand: { tint: COLORS.brandTint, text: COLORS.brandDeep },
   solid: { tint: COLORS.brandDeep, text: COLORS.card },
+  floating: { tint: COLORS.card, text: COLORS.brandDeep },
   neutral: GREY,
   caution: BAND_COLORS.warm,
   danger: { tint: COLORS.dangerTint, text: COLORS.dangerDeep },
@@ -59,7 +61,7 @@ export const FONTS = {
   figure: "Chivo_900Black",
 };
 
-export const RADII = { bar: 4, tile: 12, field: 16, card: 24, pill: 999 };
+export const RADII = { bar: 4, tag: 7, tile: 12, field: 16, card: 24, pill: 999 };
 
 export const SHADOWS = {
   card: "0 2px 8px rgba(148, 163, 184, 0.12)",

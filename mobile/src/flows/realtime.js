@@ -1,4 +1,4 @@
-import { applyEvents } from "@nightlife/domain/scene/timeline.js";
+import { applyEvents } from "@nightlife/domain/scene/news.js";
 import { cityCache } from "../lib/cityCache";
 import { openLiveChannel } from "../lib/liveChannel";
 import { liveUrlOf } from "../lib/serverAddress";
@@ -30,15 +30,15 @@ export function listenTo(city) {
 }
 
 function receive(city, events) {
-  const live = applyEvents(useCityStore.getState().live, events);
+  const news = applyEvents(useCityStore.getState().news, events);
   const updatedAt = serverNow();
   useConnectionStore.setState({ socketUp: true });
-  useCityStore.setState({ live, updatedAt });
+  useCityStore.setState({ news, updatedAt });
   // A snapshot follows a gap or starts an hour, so venues and forecasts may have changed too.
   if (events.some(({ type }) => type === "live.snapshot" || type === "venues.changed"))
     refreshMap();
   if (Math.abs(updatedAt - cachedAt) >= CACHE_AT_MOST_EVERY_MS) {
     cachedAt = updatedAt;
-    cityCache.writeLive(city.id, live, updatedAt);
+    cityCache.writeNews(city.id, news, updatedAt);
   }
 }

@@ -1,4 +1,4 @@
-import { liveFrom } from "@nightlife/domain/scene/timeline.js";
+import { newsFrom } from "@nightlife/domain/scene/news.js";
 import { cityCache } from "../lib/cityCache";
 import { retryDelay } from "../lib/liveChannel";
 import { mapService } from "../services/mapService";
@@ -73,15 +73,15 @@ async function attempt(run) {
   }
 }
 
-function showFetched(city, venueList, { live: fetchedLive, ...scores }) {
+function showFetched(city, venueList, { live, unconfirmed, ...scores }) {
   const state = useCityStore.getState();
   // While the socket is up it alone gives live scores, so a slow fetch cannot undo a newer event.
-  const live = useConnectionStore.getState().socketUp
-    ? state.live
-    : liveFrom(scores.hourStarts[0], fetchedLive);
+  const news = useConnectionStore.getState().socketUp
+    ? state.news
+    : newsFrom(scores.hourStarts[0], { live, unconfirmed });
   const updatedAt = serverNow();
-  useCityStore.setState({ ...venueList, scores, live, updatedAt });
+  useCityStore.setState({ ...venueList, scores, news, updatedAt });
   if (venueList) cityCache.writeVenues(city.id, venueList.venues, venueList.venuesTag);
   cityCache.writeScores(city.id, scores);
-  cityCache.writeLive(city.id, live, updatedAt);
+  cityCache.writeNews(city.id, news, updatedAt);
 }

@@ -1,4 +1,4 @@
-import { applyEvents } from "@nightlife/domain/scene/timeline.js";
+import { applyEvents } from "@nightlife/domain/scene/news.js";
 import { Failure } from "../lib/failure";
 import { openScreen } from "../lib/navigation";
 import { notify } from "../lib/notify";
@@ -9,25 +9,31 @@ import { selectIsOffline, useConnectionStore } from "../stores/connectionStore";
 import { useLocationStore } from "../stores/locationStore";
 import { asMember } from "./account";
 
-export function startReport(venue) {
+export function whenOnline(action) {
   if (selectIsOffline(useConnectionStore.getState()))
     notify.failure(new Failure({ code: "offline" }));
-  else asMember(() => openScreen("Report", { venue }));
+  else action();
+}
+
+export function startReport(venue, options) {
+  whenOnline(() => asMember(() => openScreen("Report", { venue, ...options })));
 }
 
 export async function sendReport(venue, level) {
-  const position = useLocationStore.getState().standIn ?? (await freshPosition());
+  const position = await reporterPosition();
   const result = await reportService.send({ venueId: venue.id, level, ...position });
-  const { city, live } = useCityStore.getState();
+  const { city, news } = useCityStore.getState();
   // The socket may already have brought this report, or a later one.
-  const known = live?.scores[venue.id]?.reportCount ?? 0;
-  if (city?.id === venue.cityId && result.reportCount > known) {
-    useCityStore.setState({ live: applyEvents(live, [{ type: "score.updated", ...result }]) });
+  const known = news?.live[venue.id]?.reportCount ?? 0;
+  if (city?.id === venue.cityId && result.reportCount >= known) {
+    useCityStore.setState({ news: applyEvents(news, [{ type: "score.updated", ...result }]) });
   }
   return result;
 }
 
-async function freshPosition() {
+export async function reporterPosition() {
+  const { standIn } = useLocationStore.getState();
+  if (standIn) return standIn;
   const fix = await exactPosition();
   useLocationStore.setState({ fix });
   return fix;

@@ -1,4 +1,5 @@
 import { useDeferredValue, useEffect, useMemo } from "react";
+import { isInCity } from "@nightlife/domain/geo.js";
 import { cameraAround, cameraOnNearest } from "@nightlife/domain/scene/camera.js";
 import { areaScore, frameView } from "@nightlife/domain/scene/frame.js";
 import { FEW_MATCHES, shownRows } from "@nightlife/domain/scene/markers.js";
@@ -25,9 +26,11 @@ export function useScene(size, position) {
     () => table && selectVenues(table, { kinds, musicStyles, dressCodes, clientele }),
     [table, kinds, musicStyles, dressCodes, clientele],
   );
+  // From another city, "nearer" would only mean the edge of the view that faces it.
+  const origin = table && position && isInCity(position, table.city) ? position : null;
   const frame = useMemo(
-    () => selection && camera && size && frameView(selection, { ...camera, ...size }, position),
-    [selection, camera, size, position],
+    () => selection && camera && size && frameView(selection, { ...camera, ...size }, origin),
+    [selection, camera, size, origin],
   );
   const scene = useMemo(() => frame && sceneAt(frame, hour, openOnly), [frame, hour, openOnly]);
   const areaScores = useMemo(

@@ -20,11 +20,13 @@ export const cityCache = {
       return null;
     if (!Number.isFinite(moment.updatedAt)) return null;
     const venues = parts.flatMap((part) => part.venues);
+    const { hourStart, scores: live, unconfirmed = {} } = moment.live;
     return {
       venues,
       venuesTag: index.venuesTag,
-      scores,
-      live: moment.live,
+      // Records of this version may lack leans and unconfirmed reports.
+      scores: { leans: {}, ...scores },
+      news: { hourStart, live, unconfirmed },
       updatedAt: moment.updatedAt,
     };
   },
@@ -40,7 +42,8 @@ export const cityCache = {
 
   writeScores: (cityId, scores) => write(cityId, { scores }),
 
-  writeLive: (cityId, live, updatedAt) => write(cityId, { live: { live, updatedAt } }),
+  writeNews: (cityId, { live: scores, ...rest }, updatedAt) =>
+    write(cityId, { live: { live: { scores, ...rest }, updatedAt } }),
 
   clear: () => removeRecords((key) => key.startsWith(PREFIX)),
 };

@@ -14,6 +14,7 @@ import CuratorVenuesScreen from "../screens/stack/CuratorVenuesScreen";
 import FeedbackScreen from "../screens/stack/FeedbackScreen";
 import FiltersScreen from "../screens/stack/FiltersScreen";
 import ProposeCityScreen from "../screens/stack/ProposeCityScreen";
+import ReportNearbyScreen from "../screens/stack/ReportNearbyScreen";
 import ReportScreen from "../screens/stack/ReportScreen";
 import VenueDetailScreen from "../screens/stack/VenueDetailScreen";
 import VenueFormScreen from "../screens/stack/VenueFormScreen";
@@ -51,6 +52,7 @@ export default function RootNavigator() {
           <Stack.Screen name="VenueList" component={VenueListScreen} />
           <Stack.Screen name="Filters" component={FiltersScreen} />
           <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+          <Stack.Screen name="ReportNearby" component={ReportNearbyScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
           <Stack.Screen name="ProposeCity" component={ProposeCityScreen} />

@@ -1,6 +1,6 @@
 import memoizeOne from "memoize-one";
 import { create } from "zustand";
-import { readForecasts, wheelAt, withLive } from "@nightlife/domain/scene/timeline.js";
+import { readForecasts, wheelAt, withNews } from "@nightlife/domain/scene/timeline.js";
 import { buildVenueTable } from "@nightlife/domain/scene/venueTable.js";
 
 export const NO_CITY = {
@@ -8,7 +8,7 @@ export const NO_CITY = {
   venues: null,
   venuesTag: null,
   scores: null,
-  live: null,
+  news: null,
   updatedAt: null,
   chosenHour: null,
 };
@@ -20,9 +20,14 @@ export const useCityStore = create(() => ({ ...NO_CITY, minute: 0 }));
 const tableOf = memoizeOne(buildVenueTable);
 const forecastsOf = memoizeOne(readForecasts);
 const wheelOf = memoizeOne(wheelAt);
-const liveWheelOf = memoizeOne(withLive);
+const liveWheelOf = memoizeOne(withNews);
 
 export const selectTable = ({ venues, city }) => venues && tableOf(venues, city);
+
+export function selectListed(state, venueId) {
+  const table = selectTable(state);
+  return table?.venues[table.rowById.get(venueId)];
+}
 
 export function selectWheel(state) {
   const table = selectTable(state);
@@ -30,7 +35,7 @@ export function selectWheel(state) {
   return liveWheelOf(
     table,
     wheelOf(table, forecastsOf(table, state.scores), state.minute),
-    state.live,
+    state.news,
   );
 }
 

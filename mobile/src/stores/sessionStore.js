@@ -4,6 +4,13 @@ import { persist } from "zustand/middleware";
 import { persistedAs } from "../lib/deviceStorage";
 import { isVenue } from "../lib/shapes";
 
+// A stored favourite may lack its grade. It is then a guess, unless it is live.
+const withGrade = (favourite) => ({
+  ...(favourite.reportCount > 0 ? { source: "live", grade: "live" } : { grade: "typical" }),
+  lean: 0,
+  ...favourite,
+});
+
 // The token is left out: it belongs in the secure store alone.
 const account = z.object({
   user: z
@@ -14,12 +21,14 @@ const account = z.object({
     .object({
       fetchedAt: z.number(),
       items: z.array(
-        z.object({
-          venue: z.custom(isVenue),
-          score: z.int().min(0).max(100).nullable(),
-          reportCount: z.number(),
-          open: z.boolean(),
-        }),
+        z
+          .looseObject({
+            venue: z.custom(isVenue),
+            score: z.int().min(0).max(100).nullable(),
+            reportCount: z.number(),
+            open: z.boolean(),
+          })
+          .transform(withGrade),
       ),
     })
     .nullable()

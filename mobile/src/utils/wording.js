@@ -1,6 +1,5 @@
 import { getLocales } from "expo-localization";
 import { metresBetween } from "@nightlife/domain/geo.js";
-import { levelNameOf } from "@nightlife/domain/levels.js";
 import { formatClock, formatDate } from "@nightlife/domain/time.js";
 import i18n from "../lib/i18n";
 import { serverNow } from "../stores/catalogueStore";
@@ -14,12 +13,11 @@ export const joined = (...parts) => parts.filter(Boolean).join(" · ");
 export const cityName = (city) =>
   i18n.exists(`cityNames.${city.id}`) ? i18n.t(`cityNames.${city.id}`) : city.name;
 
-export const levelText = (reading) => i18n.t(`levels.${levelNameOf(reading)}`);
-
 /** Null without a position, since distances are then hidden. */
-export function distanceText(position, venue) {
-  if (!position) return null;
-  const metres = metresBetween(position, venue);
+export const distanceText = (position, venue) =>
+  position && lengthText(metresBetween(position, venue));
+
+export function lengthText(metres) {
   const [large, small, unit, smallUnit] = usesMiles
     ? [metres / METRES_PER_MILE, (metres / METRES_PER_MILE) * FEET_PER_MILE, "miles", "feet"]
     : [metres / 1000, metres, "kilometres", "metres"];
@@ -36,11 +34,3 @@ export function momentText(instant, zone) {
   const [, month, day] = date.split("-").map(Number);
   return i18n.t("units.dateAndTime", { day, month: i18n.t(`months.${month}`), time });
 }
-
-export const sourceText = (reportCount) =>
-  reportCount > 0 ? i18n.t("venue.liveFrom", { count: reportCount }) : i18n.t("venue.forecast");
-
-export const pinLabel = (venue, reading) => `${venue.name}, ${levelText(reading)}`;
-
-export const clusterLabel = (count, band) =>
-  `${i18n.t("map.venues", { count })}, ${i18n.t(`bands.${band}`)}`;

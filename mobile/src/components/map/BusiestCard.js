@@ -1,40 +1,34 @@
-import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLORS, RADII } from "../../constants/theme";
-import { openScreen } from "../../lib/navigation";
-import { joined, levelText } from "../../utils/wording";
+import { openVenue } from "../../flows/venues";
+import { headlineText } from "../../utils/evidenceWording";
+import { joined } from "../../utils/wording";
 import Tappable from "../ui/Tappable";
 import Typography from "../ui/Typography";
+import EvidenceNote from "../venue/EvidenceNote";
 import ScoreDisc from "../venue/ScoreDisc";
 
-function BusiestCard({ venue, reading, reportCount, distance }) {
-  const { t } = useTranslation();
-  const live = reportCount > 0;
+export default function BusiestCard({ entry, distance }) {
   return (
     <Tappable
-      style={[styles.card, live && styles.live]}
-      onPress={() => openScreen("VenueDetail", { venue })}
+      style={[styles.card, entry.live && styles.live]}
+      onPress={() => openVenue(entry.venue)}
     >
-      <ScoreDisc reading={reading} />
+      <ScoreDisc entry={entry} />
       <View>
-        <Typography variant="strong">{venue.name}</Typography>
-        <Typography variant="caption">
-          {live && (
-            <Typography variant="label" color={COLORS.brandDeep}>{`${t("map.live")} `}</Typography>
-          )}
-          {joined(levelText(reading), distance)}
+        <Typography variant="strong">{entry.venue.name}</Typography>
+        <Typography variant="caption" style={styles.line}>
+          {joined(headlineText(entry), distance)}
         </Typography>
+        <EvidenceNote entry={entry} style={styles.line} />
       </View>
     </Tappable>
   );
 }
 
-export default memo(BusiestCard);
-
 const styles = StyleSheet.create({
   card: {
-    minHeight: 54,
+    minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
@@ -46,4 +40,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.page,
   },
   live: { borderColor: COLORS.brand, backgroundColor: COLORS.brandTint },
+  line: { fontSize: 12, lineHeight: 15 },
 });

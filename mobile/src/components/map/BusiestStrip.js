@@ -30,7 +30,7 @@ function BusiestStrip({ busiest, position, peak, camera, hourStart }) {
       >
         {/* Keyed by rank, so that a wheel step rewrites the cards instead of remounting them. */}
         {busiest.map((entry, rank) => (
-          <BusiestCard key={rank} {...entry} distance={distanceText(position, entry.venue)} />
+          <BusiestCard key={rank} entry={entry} distance={distanceText(position, entry.venue)} />
         ))}
       </ScrollView>
     </View>

@@ -1,10 +1,11 @@
 import { memo, useCallback, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { bandOf } from "@nightlife/domain/levels.js";
-import { clusterLabel, pinLabel } from "../../utils/wording";
+import { clusterLabel, pinLabel } from "../../utils/evidenceWording";
 import ClusterMarker from "./native/ClusterMarker";
 import GoogleMap from "./native/GoogleMap";
 import HeatLayer from "./native/HeatLayer";
+import MarkedPin from "./native/MarkedPin";
 import UserMarker from "./native/UserMarker";
 import VenuePin from "./native/VenuePin";
 import { cameraOfRegion } from "./native/coordinates";
@@ -13,6 +14,7 @@ const EMPTY_SCENE = { heat: [], pins: [], clusters: [] };
 
 function MapCanvas({
   scene,
+  now,
   move,
   size,
   userPosition,
@@ -45,24 +47,24 @@ function MapCanvas({
   return (
     <GoogleMap move={move} onRegionChangeComplete={reportCamera}>
       <HeatLayer points={heat} />
-      {pins.map(({ key, venue, reading }) => (
-        <VenuePin
-          key={key}
-          venue={venue}
-          band={bandOf(reading)}
-          label={pinLabel(venue, reading)}
-          onPress={onPinPress}
-        />
-      ))}
-      {clusters.map(({ key, lat, lon, rows, band }) => (
+      {pins.map(({ key, entry, mark }) => {
+        const pin = { venue: entry.venue, label: pinLabel(entry, now), onPress: onPinPress };
+        return mark ? (
+          <MarkedPin key={key} {...pin} mark={mark} reading={entry.reading} />
+        ) : (
+          <VenuePin key={key} {...pin} band={bandOf(entry.reading)} />
+        );
+      })}
+      {clusters.map(({ key, lat, lon, rows, open, mark }) => (
         <ClusterMarker
           key={key}
           id={key}
           lat={lat}
           lon={lon}
           count={rows.length}
-          band={band}
-          label={clusterLabel(rows.length, band)}
+          open={open}
+          mark={mark}
+          label={clusterLabel({ rows, open, mark })}
           onPress={pressCluster}
         />
       ))}

@@ -1,10 +1,8 @@
 import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { bandOf } from "@nightlife/domain/levels.js";
 import { TOUCH_SIZE } from "../../constants/theme";
-
-import { pinLabel } from "../../utils/wording";
+import { clusterLabel, pinLabel } from "../../utils/evidenceWording";
 import MapUnavailable from "./MapUnavailable";
 import UserDot from "./UserDot";
 import { drawHeat } from "./web/heatLayer";
@@ -14,7 +12,7 @@ import { cameraOf, toMapCamera, useSketchMap } from "./web/useSketchMap";
 
 const MARKER_MIDDLE = 18;
 
-function MapCanvas({ scene, move, userPosition, onCameraChange, onPinPress, onClusterPress }) {
+function MapCanvas({ scene, now, move, userPosition, onCameraChange, onPinPress, onClusterPress }) {
   const { t } = useTranslation();
   const { map, failed, attach } = useSketchMap(move);
   const { pins = [], clusters = [] } = scene ?? {};
@@ -43,7 +41,7 @@ function MapCanvas({ scene, move, userPosition, onCameraChange, onPinPress, onCl
   useEffect(() => {
     return map?.on("click", (event) => {
       const marker = markerTapped(map, event, scene ? [...scene.pins, ...scene.clusters] : []);
-      if (marker?.venue) onPinPress(marker.venue);
+      if (marker?.entry) onPinPress(marker.entry.venue);
       else if (marker) onClusterPress(marker.rows);
     }).unsubscribe;
   }, [map, scene, onPinPress, onClusterPress]);
@@ -52,7 +50,7 @@ function MapCanvas({ scene, move, userPosition, onCameraChange, onPinPress, onCl
   return (
     <div
       ref={attach}
-      style={{ flex: 1 }}
+      style={{ flex: 1, isolation: "isolate" }}
       data-testid="map"
       data-heat-points={map ? scene?.heat.length : 0}
     >
@@ -65,27 +63,30 @@ function MapCanvas({ scene, move, userPosition, onCameraChange, onPinPress, onCl
               </div>
             </SketchMarker>
           )}
-          {pins.map(({ key, venue, reading }) => (
+          {pins.map(({ key, entry, mark }) => (
             <MarkerButton
               key={key}
               markerKey={key}
               map={map}
-              lat={venue.lat}
-              lon={venue.lon}
-              band={bandOf(reading)}
-              label={pinLabel(venue, reading)}
+              lat={entry.venue.lat}
+              lon={entry.venue.lon}
+              reading={entry.reading}
+              mark={mark}
+              label={pinLabel(entry, now)}
             />
           ))}
           {/* Unlike a native marker, these can change in place, so they are keyed by place alone. */}
-          {clusters.map(({ key, lat, lon, rows, band }) => (
+          {clusters.map(({ key, lat, lon, rows, open, mark }) => (
             <MarkerButton
               key={`${lat},${lon}`}
               markerKey={key}
               map={map}
               lat={lat}
               lon={lon}
-              band={band}
               count={rows.length}
+              open={open}
+              mark={mark}
+              label={clusterLabel({ rows, open, mark })}
             />
           ))}
         </>
@@ -101,7 +102,7 @@ function markerTapped(map, { originalEvent, point }, markers) {
   const key = originalEvent.target.closest("[data-key]")?.dataset.key;
   if (key) return markers.find((marker) => marker.key === key);
   const away = (marker) => {
-    const { lat, lon } = marker.venue ?? marker;
+    const { lat, lon } = marker.entry?.venue ?? marker;
     const { x, y } = map.project([lon, lat]);
     return Math.hypot(x - point.x, y - MARKER_MIDDLE - point.y);
   };

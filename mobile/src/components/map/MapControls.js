@@ -4,23 +4,30 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { activeFilterCount } from "@nightlife/domain/filters.js";
-import { ChevronDownIcon, LocateFixedIcon, SlidersHorizontalIcon } from "../../constants/icons";
+import {
+  ChevronDownIcon,
+  LocateFixedIcon,
+  RadioIcon,
+  SlidersHorizontalIcon,
+} from "../../constants/icons";
 import { COLORS, MAP_COLORS, RADII, SHADOWS, TONES, TOUCH_SIZE } from "../../constants/theme";
 import { locateMe } from "../../flows/placement";
+import { whenOnline } from "../../flows/reporting";
 import { openScreen } from "../../lib/navigation";
 import { notify } from "../../lib/notify";
 import { selectIsDemo, useCatalogueStore } from "../../stores/catalogueStore";
 import { usePreferencesStore } from "../../stores/preferencesStore";
 import { cityName, joined } from "../../utils/wording";
 import StaleBanner from "../shell/StaleBanner";
+import PillButton from "../ui/PillButton";
 import RoundButton from "../ui/RoundButton";
 import Tag from "../ui/Tag";
 import Tappable from "../ui/Tappable";
 import Typography from "../ui/Typography";
-import ForecastBadge from "./ForecastBadge";
+import EvidenceBadge from "./EvidenceBadge";
 import HeatLegend from "./HeatLegend";
 
-function MapControls({ city }) {
+function MapControls({ city, hasVenues, nothingLive }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const demo = useCatalogueStore(selectIsDemo);
@@ -60,17 +67,32 @@ function MapControls({ city }) {
             )}
           </RoundButton>
         </View>
-        <StaleBanner style={styles.centred} />
+        <View style={styles.badges}>
+          <EvidenceBadge nothingLive={nothingLive} />
+          <StaleBanner />
+        </View>
       </View>
       {/* The bottom left corner is left to Google's logo. */}
       <View style={styles.bottom}>
-        <RoundButton
-          floating
-          icon={LocateFixedIcon}
-          label={t("map.locateMe")}
-          busy={locating.isPending}
-          onPress={locating.mutate}
-        />
+        <View style={styles.row}>
+          {hasVenues && (
+            <PillButton
+              compact
+              tone="floating"
+              icon={RadioIcon}
+              label={t("report.short")}
+              style={styles.floating}
+              onPress={() => whenOnline(() => openScreen("ReportNearby"))}
+            />
+          )}
+          <RoundButton
+            floating
+            icon={LocateFixedIcon}
+            label={t("map.locateMe")}
+            busy={locating.isPending}
+            onPress={locating.mutate}
+          />
+        </View>
         <HeatLegend />
         {credits ? (
           <Typography color={MAP_COLORS.districtLabel} style={styles.credits}>
@@ -78,7 +100,6 @@ function MapControls({ city }) {
           </Typography>
         ) : null}
       </View>
-      <ForecastBadge />
     </>
   );
 }
@@ -111,7 +132,14 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   whole: { flexShrink: 0 },
   last: { marginLeft: "auto" },
-  centred: { alignSelf: "center" },
+  badges: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+    pointerEvents: "none",
+  },
+  floating: { boxShadow: SHADOWS.floating },
   count: {
     position: "absolute",
     top: -4,

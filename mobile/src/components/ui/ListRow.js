@@ -12,6 +12,7 @@ export default function ListRow({
   trailing,
   action,
   onPress,
+  children,
 }) {
   const Body = onPress ? Tappable : View;
   return (
@@ -29,6 +30,7 @@ export default function ListRow({
               {detail}
             </Typography>
           ) : null}
+          {children}
         </View>
         {trailing}
       </Body>

@@ -1,23 +1,19 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { CLOSED } from "@nightlife/domain/levels.js";
 import { RadioIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
-import { levelText, sourceText } from "../../utils/wording";
+import { ageText, headlineText, leanText, sourceText } from "../../utils/evidenceWording";
 import Typography from "../ui/Typography";
 import ScoreDisc from "./ScoreDisc";
 
-export default function CrowdReading({ when, reading, reportCount, hoursAssumed, small }) {
-  const { t } = useTranslation();
-  const live = reportCount > 0;
+export default function CrowdReading({ when, entry, now, small }) {
+  const { reading, live } = entry;
   const color = live ? COLORS.brandDeep : COLORS.inkSoft;
+  const remark = live ? ageText(live, now) : leanText(entry);
   return (
     <View style={styles.reading}>
-      <ScoreDisc reading={reading} size={small ? 44 : 60} />
+      <ScoreDisc entry={entry} size={small ? 44 : 60} />
       <View style={styles.words}>
-        <Typography variant={small ? "title" : "display"}>
-          {reading === CLOSED && hoursAssumed ? t("venue.probablyClosed") : levelText(reading)}
-        </Typography>
+        <Typography variant={small ? "title" : "display"}>{headlineText(entry)}</Typography>
         <View style={styles.source}>
           <Typography variant="strong" color={color}>
             {when}
@@ -25,7 +21,12 @@ export default function CrowdReading({ when, reading, reportCount, hoursAssumed,
           {live && <RadioIcon size={15} color={color} />}
           {reading >= 0 && (
             <Typography variant="caption" color={color}>
-              {sourceText(reportCount)}
+              {sourceText(entry)}
+            </Typography>
+          )}
+          {remark && (
+            <Typography variant="strong" color={live ? color : COLORS.ink}>
+              {remark}
             </Typography>
           )}
         </View>

@@ -1,29 +1,23 @@
 import { StyleSheet, Text, View } from "react-native";
 import { bandOf } from "@nightlife/domain/levels.js";
 import { BAND_COLORS, COLORS, FONTS, RADII } from "../../constants/theme";
-import { levelText } from "../../utils/wording";
+import { showsNumber, spokenEvidence } from "../../utils/evidenceWording";
 
-const TALLEST_BAR = 72;
+const TALLEST_BAR = 60;
 
-/** `hours` holds a { clock, reading } per step of the wheel. */
-export default function ForecastChart({ hours, step }) {
-  const summary = hours.map(({ clock, reading }) => `${clock} ${levelText(reading)}`).join(", ");
+/** `hours` holds a { clock, entry } per step of the wheel. A guessed hour is hollow, with no number. */
+export default function ForecastChart({ hours, step, now }) {
+  const summary = hours.map(({ clock, entry }) => `${clock} ${spokenEvidence(entry, now)}`);
   return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
-      {hours.map(({ clock, reading }, index) => (
+    <View accessible role="img" aria-label={summary.join("; ")} style={styles.chart}>
+      {hours.map(({ clock, entry }, index) => (
         <View key={index} style={styles.column}>
-          <Text allowFontScaling={false} style={styles.figure}>
-            {reading < 0 ? "" : reading}
-          </Text>
-          <View
-            style={[
-              styles.bar,
-              {
-                height: 3 + (Math.max(0, reading) / 100) * TALLEST_BAR,
-                backgroundColor: reading < 0 ? COLORS.border : BAND_COLORS[bandOf(reading)].fill,
-              },
-            ]}
-          />
+          {showsNumber(entry) && (
+            <Text allowFontScaling={false} style={styles.figure}>
+              {entry.reading}
+            </Text>
+          )}
+          <View style={[styles.bar, barOf(entry)]} />
           <Text
             allowFontScaling={false}
             style={[styles.figure, styles.hour, index === step && styles.chosen]}
@@ -36,10 +30,19 @@ export default function ForecastChart({ hours, step }) {
   );
 }
 
+function barOf(entry) {
+  if (entry.reading < 0) return { height: 3, backgroundColor: COLORS.border };
+  const { fill, tint } = BAND_COLORS[bandOf(entry.reading)];
+  const height = 3 + (entry.reading / 100) * TALLEST_BAR;
+  if (showsNumber(entry)) return { height, backgroundColor: fill };
+  return [styles.guess, { height, backgroundColor: tint, borderColor: fill }];
+}
+
 const styles = StyleSheet.create({
   chart: { flexDirection: "row", alignItems: "flex-end", gap: 3 },
   column: { flex: 1, gap: 3 },
   bar: { borderRadius: RADII.bar },
+  guess: { borderWidth: 1, borderStyle: "dashed" },
   figure: {
     fontFamily: FONTS.heading,
     fontSize: 10,

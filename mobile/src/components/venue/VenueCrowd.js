@@ -1,7 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LEAN, OWN_HISTORY, isKnown } from "@nightlife/domain/evidence.js";
+import { entryAt } from "@nightlife/domain/scene/timeline.js";
 import { formatClock } from "@nightlife/domain/time.js";
+import { UserIcon } from "../../constants/icons";
 import { selectStep, selectWheel, useCityStore } from "../../stores/cityStore";
+import { newsText } from "../../utils/evidenceWording";
+import Callout from "../ui/Callout";
 import Typography from "../ui/Typography";
 import CrowdReading from "./CrowdReading";
 import ForecastChart from "./ForecastChart";
@@ -10,28 +15,46 @@ export default function VenueCrowd({ table, row }) {
   const { t } = useTranslation();
   const wheel = useCityStore(selectWheel);
   const step = useCityStore(selectStep);
-  const hours = wheel.map(({ start, readings, reportCounts }) => ({
-    clock: formatClock(start, table.city.timezone),
-    reading: readings[row],
-    reportCount: reportCounts[row],
+  const now = useCityStore((state) => state.minute);
+  const hours = wheel.map((hour) => ({
+    clock: formatClock(hour.start, table.city.timezone),
+    entry: entryAt(table, hour, row),
   }));
-  const shared = { hoursAssumed: table.schedules[row].assumed, small: step > 0 };
-  const open = wheel.filter((hour) => hour.readings[row] >= 0);
-  const learned = open.filter((hour) => hour.learned[row]).length;
-  const basis = learned === 0 ? "typical" : learned === open.length ? "history" : "mixed";
+  const present = hours[0].entry;
+  const basis = basisOf(hours.map(({ entry }) => entry));
   return (
     <>
       <View style={styles.readings}>
-        {step > 0 && <CrowdReading when={hours[step].clock} {...hours[step]} {...shared} />}
-        <CrowdReading when={t("wheel.now")} {...hours[0]} {...shared} />
+        {step > 0 && <CrowdReading small when={hours[step].clock} entry={hours[step].entry} />}
+        <CrowdReading small={step > 0} when={t("wheel.now")} entry={present} now={now} />
       </View>
+      {present.unconfirmed && (
+        <Callout
+          tone="brand"
+          icon={UserIcon}
+          text={t("evidence.invitation", { said: newsText(present, now) })}
+        />
+      )}
       <View style={styles.forecast}>
         <Typography variant="label">{t("venue.nextHours")}</Typography>
-        <ForecastChart hours={hours} step={step} />
-        {open.length > 0 && <Typography variant="caption">{t(`venue.basis.${basis}`)}</Typography>}
+        <ForecastChart hours={hours} step={step} now={now} />
+        {basis.length > 0 && (
+          <Typography variant="caption">
+            {basis.map((name) => t(`venue.basis.${name}`)).join(" ")}
+          </Typography>
+        )}
       </View>
     </>
   );
+}
+
+// Each sentence names the bars that it is about, so none is taken for the live one.
+function basisOf(entries) {
+  const grades = entries.filter(({ reading }) => reading >= 0).map(({ grade }) => grade);
+  return [
+    grades.includes(OWN_HISTORY) && "history",
+    !grades.every(isKnown) && (grades.includes(LEAN) ? "lean" : "typical"),
+  ].filter(Boolean);
 }
 
 const styles = StyleSheet.create({

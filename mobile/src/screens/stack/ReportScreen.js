@@ -1,50 +1,60 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
-import { metresBetween } from "@nightlife/domain/geo.js";
+import { StyleSheet, View } from "react-native";
 import { LEVEL_NAMES, bandOf, scoreOfLevel } from "@nightlife/domain/levels.js";
-import { REPORT_RANGE_M } from "@nightlife/domain/limits.js";
+import { isInReportRange } from "@nightlife/domain/limits.js";
+import { newsOfScore } from "@nightlife/domain/scene/news.js";
 import Callout from "../../components/ui/Callout";
 import PillButton from "../../components/ui/PillButton";
 import Sheet from "../../components/ui/Sheet";
 import Tappable from "../../components/ui/Tappable";
 import Typography from "../../components/ui/Typography";
+import LevelMeter from "../../components/venue/LevelMeter";
+import SettingsButton, { isFixedInSettings } from "../../components/venue/SettingsButton";
 import { CheckIcon, MapPinIcon } from "../../constants/icons";
 import { BAND_COLORS, COLORS, RADII } from "../../constants/theme";
 import { sendReport } from "../../flows/reporting";
+import { useReporterPosition } from "../../hooks/useReporterPosition";
+import { showTab } from "../../lib/navigation";
 import { notify } from "../../lib/notify";
 import { selectIsDemo, useCatalogueStore } from "../../stores/catalogueStore";
-import { selectPosition, useLocationStore } from "../../stores/locationStore";
+import { chooseStep, selectListed, useCityStore } from "../../stores/cityStore";
+import { useLocationStore } from "../../stores/locationStore";
+import { levelText, sourceText } from "../../utils/evidenceWording";
 import { failureText } from "../../utils/failureText";
-import { joined, levelText, sourceText } from "../../utils/wording";
+import { joined } from "../../utils/wording";
 
-const FIXED_IN_SETTINGS = ["location_denied", "location_approximate"];
-
-export default function ReportScreen({
-  navigation,
-  route: {
-    params: { venue },
-  },
-}) {
+export default function ReportScreen({ navigation, route }) {
+  const { endsOnMap } = route.params;
+  // The listed one, in case a curator has moved its pin since the sheet opened.
+  const venue =
+    useCityStore((state) => selectListed(state, route.params.venue.id)) ?? route.params.venue;
   const { t } = useTranslation();
   const [level, setLevel] = useState(null);
   const demo = useCatalogueStore(selectIsDemo);
-  const position = useLocationStore(selectPosition);
-  const far = position && metresBetween(position, venue) > REPORT_RANGE_M;
+  const { position } = useReporterPosition();
+  const far = position && !isInReportRange(position, venue);
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: () => sendReport(venue, level),
-    onSuccess({ source, score, reportCount }) {
+    onSuccess(answer) {
+      const news = newsOfScore(answer);
       notify.success(
         t("report.thanks"),
-        source === "live"
-          ? joined(levelText(score), sourceText(reportCount))
+        news.live
+          ? joined(`${levelText(answer.score)} ${answer.score}`, sourceText(news))
           : t("report.needsAnother"),
       );
-      if (navigation.isFocused()) navigation.goBack();
+      if (!navigation.isFocused()) return;
+      if (!endsOnMap) return navigation.goBack();
+      // What the report did shows at Now only.
+      chooseStep(0);
+      showTab("Map");
     },
   });
-  const problem = error ?? (far && !isPending ? { code: "too_far" } : null);
+  // "Get closer" follows the user's steps, not the last refusal.
+  const refusal = error?.code === "too_far" ? null : error;
+  const problem = refusal ?? (far && !isPending ? { code: "too_far" } : null);
 
   function standHere() {
     useLocationStore.setState({ standIn: { lat: venue.lat, lon: venue.lon } });
@@ -54,14 +64,7 @@ export default function ReportScreen({
   const footer = (
     <View style={styles.footer}>
       {problem && <Callout text={failureText(problem)} />}
-      {FIXED_IN_SETTINGS.includes(problem?.code) && Linking.openSettings && (
-        <PillButton
-          compact
-          tone="brand"
-          label={t("report.openSettings")}
-          onPress={() => Linking.openSettings()}
-        />
-      )}
+      {isFixedInSettings(problem) && <SettingsButton />}
       {demo && (far || !position) && (
         <PillButton
           compact
@@ -88,18 +91,7 @@ export default function ReportScreen({
               style={[styles.level, chosen && { borderColor: fill, backgroundColor: tint }]}
               onPress={() => setLevel(index + 1)}
             >
-              <View style={styles.meter}>
-                {LEVEL_NAMES.map((notch, at) => (
-                  <View
-                    key={notch}
-                    style={[
-                      styles.notch,
-                      { height: 6 + at * 3 },
-                      at <= index && { backgroundColor: fill },
-                    ]}
-                  />
-                ))}
-              </View>
+              <LevelMeter level={index + 1} color={fill} />
               <Typography variant="row" style={styles.name}>
                 {t(`levels.${name}`)}
               </Typography>
@@ -124,8 +116,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: COLORS.border,
   },
-  meter: { flexDirection: "row", alignItems: "flex-end", gap: 2 },
-  notch: { width: 5, borderRadius: RADII.bar, backgroundColor: COLORS.border },
   name: { flex: 1 },
   footer: { flex: 1, gap: 8 },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import CardList from "../../components/ui/CardList";
-import Sheet from "../../components/ui/Sheet";
-import VenueRow from "../../components/venue/VenueRow";
+import { entryAt } from "@nightlife/domain/scene/timeline.js";
+import VenueSheet from "../../components/venue/VenueSheet";
 import { MapPinOffIcon } from "../../constants/icons";
+import { openVenue } from "../../flows/venues";
 import { selectHour, selectTable, useCityStore } from "../../stores/cityStore";
 
 /** The venues of a cluster that no zoom can split. */
@@ -13,20 +13,14 @@ export default function VenueListScreen({ route }) {
   const entries = route.params.ids
     .map((id) => table?.rowById.get(id))
     .filter((row) => row !== undefined)
-    .map((row) => ({
-      venue: table.venues[row],
-      reading: hour.readings[row],
-      reportCount: hour.reportCounts[row],
-    }))
+    .map((row) => entryAt(table, hour, row))
     .sort((a, b) => b.reading - a.reading);
   return (
-    <Sheet list title={t("map.venues", { count: entries.length })}>
-      <CardList
-        data={entries}
-        keyExtractor={({ venue }) => venue.id}
-        renderItem={({ item }) => <VenueRow {...item} />}
-        empty={{ icon: MapPinOffIcon, title: t("venue.unlisted") }}
-      />
-    </Sheet>
+    <VenueSheet
+      title={t("map.venues", { count: entries.length })}
+      entries={entries}
+      empty={{ icon: MapPinOffIcon, title: t("venue.unlisted") }}
+      onPick={openVenue}
+    />
   );
 }

@@ -1,6 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { CLOSED, NO_DATA } from "@nightlife/domain/levels.js";
+import { NO_EVIDENCE } from "@nightlife/domain/evidence.js";
+import { evidenceOfFavourite } from "@nightlife/domain/favourite.js";
+import { entryAt } from "@nightlife/domain/scene/timeline.js";
 import { hourStartOf } from "@nightlife/domain/time.js";
 import Card from "../../components/ui/Card";
 import CardList from "../../components/ui/CardList";
@@ -11,8 +13,9 @@ import VenueRow from "../../components/venue/VenueRow";
 import { HeartIcon } from "../../constants/icons";
 import { setFavourite } from "../../flows/favourites";
 import { showVenueOnMap } from "../../flows/placement";
+import { openVenue } from "../../flows/venues";
 import { useFavourites } from "../../hooks/useFavourites";
-import { openScreen, showTab } from "../../lib/navigation";
+import { showTab } from "../../lib/navigation";
 import { liveCityById } from "../../stores/catalogueStore";
 import { selectTable, selectWheel, useCityStore } from "../../stores/cityStore";
 import { cityName } from "../../utils/wording";
@@ -24,7 +27,8 @@ export default function FavouritesScreen() {
   const wheel = useCityStore(selectWheel);
   const minute = useCityStore((state) => state.minute);
 
-  function renderItem({ item: { venue, score, reportCount, open } }) {
+  function renderItem({ item }) {
+    const { venue } = item;
     if (venue.status === "archived") {
       const remove = (
         <PillButton
@@ -45,27 +49,24 @@ export default function FavouritesScreen() {
     if (row !== undefined) {
       return (
         <VenueRow
-          venue={venue}
+          entry={entryAt(table, wheel[0], row)}
           place={cityName(city)}
-          reading={wheel[0].readings[row]}
-          reportCount={wheel[0].reportCounts[row]}
+          onPress={openVenue}
         />
       );
     }
     // Another city's level comes with the list, and holds only for the hour it was fetched in.
-    const current =
-      city && score !== null && favourites.fetchedAt >= hourStartOf(minute, city.timezone);
+    const current = city && favourites.fetchedAt >= hourStartOf(minute, city.timezone);
     const visit = () => {
       showVenueOnMap(venue);
       showTab("Map");
-      openScreen("VenueDetail", { venue });
+      openVenue(venue);
     };
+    const evidence = current ? evidenceOfFavourite(item) : NO_EVIDENCE;
     return (
       <VenueRow
-        venue={venue}
+        entry={{ venue, hoursAssumed: venue.openingHours.length === 0, ...evidence }}
         place={city && cityName(city)}
-        reading={!current ? NO_DATA : open ? score : CLOSED}
-        reportCount={reportCount}
         onPress={visit}
       />
     );

@@ -11,6 +11,7 @@ import MapNotice from "../../components/map/MapNotice";
 import RowsSkeleton from "../../components/skeletons/RowsSkeleton";
 import CityWheel from "../../components/wheel/CityWheel";
 import { COLORS, GUTTER, MAP_COLORS, RADII } from "../../constants/theme";
+import { openVenue } from "../../flows/venues";
 import { useMapNotice } from "../../hooks/useMapNotice";
 import { useScene } from "../../hooks/useScene";
 import { openScreen } from "../../lib/navigation";
@@ -19,12 +20,10 @@ import { selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore
 import { selectTable, useCityStore } from "../../stores/cityStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 
-const openVenue = (venue) => openScreen("VenueDetail", { venue });
-
 export default function MapScreen({ navigation }) {
   const [size, setSize] = useState(null);
   const city = useCityStore((state) => state.city);
-
+  const now = useCityStore((state) => state.minute);
   const move = useCameraStore((state) => state.move);
   const cities = useCatalogueStore(selectLiveCities);
   const position = useLocationStore(selectPosition);
@@ -64,6 +63,7 @@ export default function MapScreen({ navigation }) {
         {move && size && (
           <MapCanvas
             scene={scene}
+            now={now}
             move={move}
             size={size}
             userPosition={position}
@@ -72,7 +72,11 @@ export default function MapScreen({ navigation }) {
             onClusterPress={openCluster}
           />
         )}
-        <MapControls city={cityInView && city} />
+        <MapControls
+          city={cityInView && city}
+          hasVenues={view.frame?.selection.table.venues.length > 0}
+          nothingLive={scene?.inViewCount > 0 && !scene.hasLive}
+        />
       </View>
       <View style={styles.dock}>
         <View style={styles.summary}>

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { Platform, UIManager } from "react-native";
 import { Heatmap } from "react-native-maps";
-import { HEAT_CEILING, HEAT_RADIUS } from "@nightlife/domain/scene/heat.js";
+import { HEAT_CEILING, HEAT_RADIUS } from "@nightlife/domain/scene/heatScale.js";
 import { HEAT_RAMP } from "../../../constants/heatRamp";
 
 const VIEW_NAME = Platform.select({ android: "AIRMapHeatmap", ios: "AIRGoogleMapHeatmap" });

@@ -3,6 +3,8 @@ import { Marker } from "react-native-maps";
 import { coordinateOf } from "./coordinates";
 
 const FIRST_DRAW_MS = 600;
+// A hot core is smaller than a marker, so markers sit above their point.
+const ABOVE_POINT = { x: 0.5, y: 1 };
 
 /** A marker drawn from a child view that never changes. */
 export default function ViewMarker({ point, ...markerProps }) {
@@ -14,6 +16,11 @@ export default function ViewMarker({ point, ...markerProps }) {
   }, []);
 
   return (
-    <Marker coordinate={coordinateOf(point)} tracksViewChanges={isTracking} {...markerProps} />
+    <Marker
+      coordinate={coordinateOf(point)}
+      anchor={ABOVE_POINT}
+      tracksViewChanges={isTracking}
+      {...markerProps}
+    />
   );
 }

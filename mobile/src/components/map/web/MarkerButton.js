@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
+import { bandOf } from "@nightlife/domain/levels.js";
 import { BAND_COLORS, DISABLED_OPACITY } from "../../../constants/theme";
-import { clusterLabel } from "../../../utils/wording";
 import ClusterBubble from "../ClusterBubble";
+import NewsMark from "../NewsMark";
 import PinShape from "./PinShape";
 import SketchMarker from "./SketchMarker";
 
@@ -14,27 +14,26 @@ const BARE = {
   cursor: "pointer",
   pointerEvents: "auto",
 };
+const LAYERS = { unconfirmed: 1, live: 2 };
 
 /** A pin or, with a `count`, a cluster. The map handles its click, knowing it by `markerKey`. */
-function MarkerButton({ map, markerKey, lat, lon, band, count, label }) {
-  // A memoised marker would otherwise keep its label in the old language.
-  useTranslation();
-  const opacity = band === "closed" && !count ? DISABLED_OPACITY : 1;
+function MarkerButton({ map, markerKey, lat, lon, reading, count, open, mark, label }) {
+  const band = count ? undefined : bandOf(reading);
+  const opacity = band === "closed" && !mark ? DISABLED_OPACITY : 1;
+  const pin = () =>
+    mark ? <NewsMark mark={mark} reading={reading} /> : <PinShape color={BAND_COLORS[band].fill} />;
   return (
-    <SketchMarker map={map} lat={lat} lon={lon}>
+    <SketchMarker map={map} lat={lat} lon={lon} layer={LAYERS[mark]}>
       <button
         type="button"
-        aria-label={count ? clusterLabel(count, band) : label}
+        aria-label={label}
         data-key={markerKey}
         data-band={band}
+        data-mark={mark}
         data-testid={count ? "cluster" : "pin"}
         style={{ ...BARE, opacity, marginBottom: count ? 7 : 0 }}
       >
-        {count ? (
-          <ClusterBubble count={count} band={band} />
-        ) : (
-          <PinShape color={BAND_COLORS[band].fill} />
-        )}
+        {count ? <ClusterBubble count={count} open={open} mark={mark} /> : pin()}
       </button>
     </SketchMarker>
   );

@@ -3,7 +3,15 @@ import { useEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { pointOfLngLat } from "./useSketchMap";
 
-export default function SketchMarker({ map, lat, lon, anchor = "bottom", onDragEnd, children }) {
+export default function SketchMarker({
+  map,
+  lat,
+  lon,
+  anchor = "bottom",
+  layer = 0,
+  onDragEnd,
+  children,
+}) {
   const [marker] = useState(() => {
     const element = document.createElement("div");
     // Its content is what takes taps and has a role.
@@ -21,6 +29,9 @@ export default function SketchMarker({ map, lat, lon, anchor = "bottom", onDragE
   useEffect(() => {
     marker.setLngLat([lon, lat]);
   }, [marker, lat, lon]);
+  useEffect(() => {
+    marker.getElement().style.setProperty("z-index", layer);
+  }, [marker, layer]);
   useEffect(
     () => marker.on("dragend", () => onDragEnd(pointOfLngLat(marker.getLngLat()))).unsubscribe,
     [marker, onDragEnd],

@@ -1,4 +1,4 @@
-import { HEAT_RADIUS, HEAT_TILE_SIZE } from "@nightlife/domain/scene/heat.js";
+import { HEAT_RADIUS, HEAT_TILE_SIZE } from "@nightlife/domain/scene/heatScale.js";
 import { HEAT_RAMP } from "../../../constants/heatRamp";
 import { COLORS } from "../../../constants/theme";
 import { FIRST_LABEL_LAYER } from "./sketchStyle";

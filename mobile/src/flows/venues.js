@@ -1,0 +1,3 @@
+import { openScreen } from "../lib/navigation";
+
+export const openVenue = (venue) => openScreen("VenueDetail", { venue });

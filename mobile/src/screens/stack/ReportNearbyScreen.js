@@ -1,0 +1,40 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { REPORT_RANGE_M, venuesInReportRange } from "@nightlife/domain/limits.js";
+import { entryAt } from "@nightlife/domain/scene/timeline.js";
+import SettingsButton, { isFixedInSettings } from "../../components/venue/SettingsButton";
+import VenueSheet from "../../components/venue/VenueSheet";
+import { MapPinOffIcon } from "../../constants/icons";
+import { startReport } from "../../flows/reporting";
+import { useReporterPosition } from "../../hooks/useReporterPosition";
+import { selectTable, selectWheel, useCityStore } from "../../stores/cityStore";
+import { lengthText } from "../../utils/wording";
+
+/** Every venue that can be reported from here, whatever its score and the filters. */
+export default function ReportNearbyScreen() {
+  const { t } = useTranslation();
+  const table = useCityStore(selectTable);
+  const wheel = useCityStore(selectWheel);
+  const { position, error, retry } = useReporterPosition();
+  const venues = useMemo(
+    () => table && position && venuesInReportRange(position, table.venues),
+    [table, position],
+  );
+  const range = lengthText(REPORT_RANGE_M);
+  return (
+    <VenueSheet
+      title={t("report.where")}
+      subtitle={t("report.within", { range })}
+      footer={isFixedInSettings(error) && <SettingsButton />}
+      entries={venues?.map(({ id }) => entryAt(table, wheel[0], table.rowById.get(id)))}
+      error={error}
+      onRetry={retry}
+      empty={{
+        icon: MapPinOffIcon,
+        title: t("report.noneNear", { range }),
+        detail: t("failures.too_far"),
+      }}
+      onPick={(venue) => startReport(venue, { endsOnMap: true })}
+    />
+  );
+}
