@@ -44,3 +44,7 @@ export function chipCounts(venues, filters) {
 function valuesOf(venue, field) {
   return typeof venue[field] === "string" ? [venue[field]] : venue[field];
 }
+
+/** Whether any venue says something that a group could filter by. */
+export const isListedAnywhere = ({ field }, venues) =>
+  venues.some((venue) => valuesOf(venue, field).some((value) => value !== "none"));

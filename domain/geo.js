@@ -18,15 +18,19 @@ export function moveBy({ lat, lon }, northMetres, eastMetres) {
   };
 }
 
+export function nearestFirst(origin, places, pointOf = (place) => place) {
+  return places
+    .map((place) => ({ place, metres: metresBetween(origin, pointOf(place)) }))
+    .sort((a, b) => a.metres - b.metres)
+    .map(({ place }) => place);
+}
+
 export const centreOf = (city) => ({ lat: city.centerLat, lon: city.centerLon });
 
 export const isInCity = (point, city) =>
   metresBetween(point, centreOf(city)) <= city.radiusKm * 1000;
 
-export function nearestCity(point, cities) {
-  const away = (city) => metresBetween(point, centreOf(city));
-  return cities.reduce((best, city) => (best && away(best) <= away(city) ? best : city), null);
-}
+export const nearestCity = (point, cities) => nearestFirst(point, cities, centreOf)[0] ?? null;
 
 export function cityAt(point, cities) {
   return nearestCity(

@@ -1,4 +1,4 @@
-import { metresBetween } from "./geo.js";
+import { metresBetween, nearestFirst } from "./geo.js";
 import { DAY_MS, MINUTE_MS } from "./time.js";
 
 export const REPORT_RANGE_M = 150;
@@ -15,9 +15,10 @@ export const isInReportRange = (position, venue) =>
 
 /** The venues that can be reported from a position, nearest first. */
 export function venuesInReportRange(position, venues) {
-  return venues
-    .filter((venue) => isInReportRange(position, venue))
-    .sort((a, b) => metresBetween(position, a) - metresBetween(position, b));
+  return nearestFirst(
+    position,
+    venues.filter((venue) => isInReportRange(position, venue)),
+  );
 }
 
 /** Why a report is refused, as { code, nextAllowedAt? }, or null. `earlier` is the user's reports. */

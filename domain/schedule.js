@@ -25,17 +25,6 @@ export function isOpenInSlot(schedule, slot, learned) {
   return isOpenWithin(schedule, slot * 60, slot * 60 + 60, learned);
 }
 
-/** Each day's periods in order of opening, today's first. */
-export function weekFrom(openingHours, today) {
-  return Array.from({ length: 7 }, (_, offset) => {
-    const weekday = (today + offset) % 7;
-    const periods = openingHours
-      .filter((period) => period.weekday === weekday)
-      .sort((a, b) => minutesOfClock(a.open) - minutesOfClock(b.open));
-    return { weekday, periods };
-  });
-}
-
 function isOpenWithin({ assumed, spans }, from, to, learned) {
   if (assumed && learned) return true;
   for (let i = 0; i < spans.length; i += 2) {

@@ -43,6 +43,8 @@ export const formatDate = (instant, zone) => wallIso(instant, zone).slice(0, 10)
 
 export const minutesOfClock = (clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 
+export const clockOfMinutes = (minutes) => toIso(minutes * MINUTE_MS).slice(11, 16);
+
 /** The instant at which the city's wall clock shows a weekday and time, in the week of `near`. */
 export function instantInWeek(near, zone, weekday, clock) {
   const minutes = minutesOfClock(clock);

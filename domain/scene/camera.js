@@ -1,5 +1,13 @@
 // A camera is { lat, lon, zoom }; a view adds its width and height in points.
-import { latOfWorldY, lonOfWorldX, worldX, worldY } from "../geo.js";
+import {
+  centreOf,
+  isInCity,
+  latOfWorldY,
+  lonOfWorldX,
+  nearestFirst,
+  worldX,
+  worldY,
+} from "../geo.js";
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 19;
@@ -35,6 +43,42 @@ export function boundsOf(view, margin = 0) {
 
 export function holds({ left, right, top, bottom }, x, y) {
   return x >= left && x <= right && y >= top && y <= bottom;
+}
+
+/** Where a place is on screen, in points from the view's top left corner. */
+export function screenPointOf({ lat, lon }, view) {
+  const world = worldSize(view.zoom);
+  return {
+    x: (worldX(lon) - worldX(view.lon)) * world + view.width / 2,
+    y: (worldY(lat) - worldY(view.lat)) * world + view.height / 2,
+  };
+}
+
+/** The cities of which some part is in view, the nearest first. */
+export function citiesInView(view, cities) {
+  const { left, right, top, bottom } = boundsOf(view);
+  const closestTo = ({ centerLat, centerLon }) => ({
+    lat: latOfWorldY(Math.max(top, Math.min(bottom, worldY(centerLat)))),
+    lon: lonOfWorldX(Math.max(left, Math.min(right, worldX(centerLon)))),
+  });
+  return nearestFirst(
+    view,
+    cities.filter((city) => isInCity(closestTo(city), city)),
+    centreOf,
+  );
+}
+
+/** The camera that shows a place within a `clear` box of the screen, or null if the view does. */
+export function cameraRevealing(place, view, clear) {
+  const { x, y } = screenPointOf(place, view);
+  if (zoomLevelOf(view) >= WALKING_ZOOM && holds(clear, x, y)) return null;
+  const zoom = Math.max(WALKING_ZOOM, view.zoom);
+  const shift = (from, to, length) => (length - from - to) / 2 / worldSize(zoom);
+  return {
+    lat: latOfWorldY(worldY(place.lat) + shift(clear.top, clear.bottom, view.height)),
+    lon: lonOfWorldX(worldX(place.lon) + shift(clear.left, clear.right, view.width)),
+    zoom,
+  };
 }
 
 /** Centred on a point: a walk wide, or wider until a handful of venues show. */

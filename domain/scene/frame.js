@@ -1,20 +1,23 @@
-import { latOfWorldY, lonOfWorldX, worldWidthInMetres, worldX, worldY } from "../geo.js";
-import { boundsOf, holds, worldSize, zoomLevelOf } from "./camera.js";
+import { worldWidthInMetres, worldX, worldY } from "../geo.js";
+import { boundsOf, zoomLevelOf } from "./camera.js";
+import { groupsInView } from "./clusters.js";
 import { rowsByNeighbours } from "./neighbours.js";
-import { CLUSTER_RADIUS } from "./selection.js";
 
 const HEAT_MARGIN = 0.5;
-const CLUSTER_MARGIN = 0.1;
 
-/** All that the scene needs from a camera position, whatever the hour. Done once per pan. */
-export function frameView(selection, view, userPosition) {
-  const { x, y } = selection.table;
+/**
+ * All that the scene needs from a camera position, whatever the hour. Done once per pan. Without a
+ * `clusterIndex` it has no clusters, so that the first heat need not wait for one.
+ */
+export function frameView(selection, view, userPosition, clusterIndex) {
+  const { table, passes } = selection;
+  const { x, y } = table;
   const zoomLevel = zoomLevelOf(view);
   const bounds = boundsOf(view);
   const { left, right, top, bottom } = bounds;
   const heatBounds = boundsOf(view, HEAT_MARGIN);
   const { left: farLeft, right: farRight, top: farTop, bottom: farBottom } = heatBounds;
-  const rows = rowsByNeighbours(selection, zoomLevel);
+  const rows = rowsByNeighbours(table, zoomLevel);
   const inView = new Int32Array(rows.length);
   const nearView = new Int32Array(rows.length);
   let inViewCount = 0;
@@ -23,24 +26,22 @@ export function frameView(selection, view, userPosition) {
     const row = rows[i];
     const rowX = x[row];
     const rowY = y[row];
-    if (rowX < farLeft || rowX > farRight || rowY < farTop || rowY > farBottom) continue;
+    if (rowX < farLeft || rowX > farRight || rowY < farTop || rowY > farBottom || !passes[row])
+      continue;
     nearView[nearViewCount++] = row;
     if (rowX >= left && rowX <= right && rowY >= top && rowY <= bottom) inView[inViewCount++] = row;
   }
 
   return {
     selection,
+    view,
     zoomLevel,
     bounds,
     heatBounds,
     inView: inView.subarray(0, inViewCount),
     nearView: nearView.subarray(0, nearViewCount),
-    groups: groupsInView(selection, view, zoomLevel),
-    kilometres: kilometresTo(
-      selection.table,
-      inView.subarray(0, inViewCount),
-      userPosition ?? view,
-    ),
+    groups: clusterIndex ? groupsInView(clusterIndex, selection, view) : [],
+    kilometres: kilometresTo(table, inView.subarray(0, inViewCount), userPosition ?? view),
   };
 }
 
@@ -54,8 +55,9 @@ export function areaScore({ inView }, { readings }) {
   return total === 0 ? 0 : Math.round(total / inView.length);
 }
 
-export function isAnythingOpen({ inView }, { readings }) {
-  return inView.some((row) => readings[row] >= 0);
+/** The first step of the wheel at which any of the rows is open, or -1. */
+export function firstOpenStep(rows, wheel) {
+  return wheel.findIndex(({ readings }) => rows.some((row) => readings[row] >= 0));
 }
 
 // On the map's plane, which over a city is as good as on the globe.
@@ -69,28 +71,4 @@ function kilometresTo({ x, y }, rows, origin) {
     kilometres[i] = Math.sqrt(dx * dx + dy * dy) * scale;
   }
   return kilometres;
-}
-
-// The clusters centred in or just around the view, and those further out with a venue in it.
-function groupsInView({ table, clusters, nextMember }, view, zoomLevel) {
-  const bounds = boundsOf(view);
-  const around = boundsOf(view, CLUSTER_MARGIN);
-  // Each zoom merges clusters of the one below, so their radii add up to twice the last.
-  const reach = (2 * CLUSTER_RADIUS) / worldSize(zoomLevel);
-  const box = [
-    lonOfWorldX(bounds.left - reach),
-    latOfWorldY(bounds.bottom + reach),
-    lonOfWorldX(bounds.right + reach),
-    latOfWorldY(bounds.top - reach),
-  ];
-  return clusters.getClusters(box, zoomLevel).flatMap(({ properties, geometry }) => {
-    const count = properties.point_count ?? 1;
-    const members = new Int32Array(count);
-    for (let i = 0, row = properties.first; i < count; i++, row = nextMember[row]) members[i] = row;
-    const [lon, lat] = geometry.coordinates;
-    const shows =
-      holds(around, worldX(lon), worldY(lat)) ||
-      members.some((row) => holds(bounds, table.x[row], table.y[row]));
-    return shows ? [{ lat, lon, members }] : [];
-  });
 }

@@ -24,9 +24,10 @@ export function shownRows(rows, { readings }, openOnly) {
  */
 export function markersAt(frame, hour, { openOnly, inView, fewMatches }) {
   const { table } = frame.selection;
+  const entryOf = (row) => entryAt(table, hour, row);
   const crowded = inView.length > MOST_PINS;
   if (fewMatches || (!crowded && frame.zoomLevel >= PIN_ZOOM)) {
-    return { pins: pinsOf(table, hour, inView), clusters: [] };
+    return { pins: pinsOf(Array.from(inView, entryOf)), clusters: [] };
   }
 
   const loneRows = [];
@@ -36,15 +37,13 @@ export function markersAt(frame, hour, { openOnly, inView, fewMatches }) {
     if (rows.length === 1 && !crowded) loneRows.push(rows[0]);
     else if (rows.length > 0) clusters.push(cluster(group, rows, hour, table.venues));
   }
-  return { pins: pinsOf(table, hour, loneRows), clusters: clusters.sort(byKey) };
+  return { pins: pinsOf(loneRows.map(entryOf)), clusters: clusters.sort(byKey) };
 }
 
-function pinsOf(table, hour, rows) {
-  const pins = Array.from(rows, (row) => ({
-    key: table.venues[row].id,
-    entry: entryAt(table, hour, row),
-    mark: null,
-  }));
+export const withPinFor = (entry, pins) => pinsOf([...pins.map((pin) => pin.entry), entry]);
+
+function pinsOf(entries) {
+  const pins = entries.map((entry) => ({ key: entry.venue.id, entry, mark: null }));
   const withNews = pins.filter(({ entry }) => entry.live || entry.unconfirmed);
   withNews.sort((a, b) => interestOf(b.entry) - interestOf(a.entry));
   for (const pin of withNews.slice(0, MOST_MARKED_PINS)) {
@@ -77,6 +76,6 @@ function interestOf(news) {
   return news?.live ? 2 + news.live.score : news?.unconfirmed ? 1 : 0;
 }
 
-function byKey(a, b) {
+export function byKey(a, b) {
   return a.key < b.key ? -1 : 1;
 }

@@ -6,16 +6,15 @@ const CELLS_PER_SPOT = 1.5;
 const KEY_SIDE = 1 << 15;
 const AROUND = [-KEY_SIDE, 0, KEY_SIDE].flatMap((line) => [line - 1, line, line + 1]);
 
-/** A selection's rows, those with the most neighbours at a zoom first. Kept for the next pan. */
-export function rowsByNeighbours({ table, rows, byNeighbours }, zoomLevel) {
-  byNeighbours[zoomLevel] ??= sortRows(table, rows, spotsPerWorld(zoomLevel) * CELLS_PER_SPOT);
+/** A table's rows, those with the most neighbours at a zoom first. Kept for the next pan. */
+export function rowsByNeighbours({ x, y, byNeighbours }, zoomLevel) {
+  byNeighbours[zoomLevel] ??= sortRows(x, y, spotsPerWorld(zoomLevel) * CELLS_PER_SPOT);
   return byNeighbours[zoomLevel];
 }
 
-function sortRows({ x, y }, rows, scale) {
+function sortRows(x, y, scale) {
   const cells = new Map();
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i];
+  for (let row = 0; row < x.length; row++) {
     const key =
       ((y[row] * scale) & (KEY_SIDE - 1)) * KEY_SIDE + ((x[row] * scale) & (KEY_SIDE - 1));
     const cell = cells.get(key);

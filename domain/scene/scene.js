@@ -1,4 +1,5 @@
 import { LIVE } from "../evidence.js";
+import { CLOSED } from "../levels.js";
 import { busiestAt } from "./busiest.js";
 import { heatPoints } from "./heat.js";
 import { FEW_MATCHES, markersAt, shownRows } from "./markers.js";
@@ -14,10 +15,20 @@ export function sceneAt(frame, hour, openOnly) {
     ...markersAt(frame, hour, { openOnly, inView, fewMatches }),
     busiest: busiestAt(frame, hour),
     hasLive: hasLive(inView, hour),
+    assumedClosedCount: countAssumedClosed(frame, hour),
     matchCount,
     inViewCount: inView.length,
     fewMatches,
   };
+}
+
+function countAssumedClosed({ selection, inView }, { readings }) {
+  const { schedules } = selection.table;
+  let total = 0;
+  for (let i = 0, count = inView.length; i < count; i++) {
+    if (readings[inView[i]] === CLOSED && schedules[inView[i]].assumed) total += 1;
+  }
+  return total;
 }
 
 function hasLive(rows, { grades }) {

@@ -1,9 +1,9 @@
-// An hour of the wheel is { start, hasData, readings, grades, leans, news }, a cell per table row.
-// `news` has cells only for venues that are live or have an unconfirmed report.
+// An hour of the wheel is { start, minute, hasData, readings, grades, leans, news }: its minute of
+// the week, and a cell per table row. `news` has cells only for live and unconfirmed venues.
 import { evidenceNow, forecastGrade } from "../evidence.js";
 import { CLOSED, NO_DATA } from "../levels.js";
 import { isOpenInSlot } from "../schedule.js";
-import { slotOf, weekMinuteOf, wheelHourStarts } from "../time.js";
+import { weekMinuteOf, wheelHourStarts } from "../time.js";
 
 const NO_NEWS = {};
 
@@ -13,26 +13,31 @@ export function readForecasts(table, scores) {
     ...blankHour(table, Date.parse(iso)),
     hasData: true,
   }));
-  const slots = hours.map((hour) => slotOf(hour.start, table.city.timezone));
-  table.venues.forEach(({ id }, row) => {
-    const forecasts = scores.forecasts[id];
-    if (!forecasts) return;
-    const ownHistory = scores.ownHistory[id] ?? 0;
-    const leans = scores.leans[id];
-    for (let step = 0; step < hours.length; step++) {
-      const learned = (ownHistory >> step) & 1;
-      const lean = leans ? leans[step] : 0;
-      const open = forecasts[step] > 0 || isOpenInSlot(table.schedules[row], slots[step], learned);
-      const hour = hours[step];
-      hour.readings[row] = open ? forecasts[step] : CLOSED;
-      hour.grades[row] = forecastGrade(open && learned, lean);
-      hour.leans[row] = lean;
+  const { venues, schedules } = table;
+  const columnOf = (byId) => venues.map(({ id }) => byId[id]);
+  const [forecasts, ownHistory, ownLeans] = [scores.forecasts, scores.ownHistory, scores.leans].map(
+    columnOf,
+  );
+  hours.forEach(({ minute, readings, grades, leans }, step) => {
+    const slot = minute / 60;
+    for (let row = 0, count = venues.length; row < count; row++) {
+      const score = forecasts[row]?.[step];
+      if (score === undefined) continue;
+      const learned = (ownHistory[row] >> step) & 1;
+      if (score === 0 && !isOpenInSlot(schedules[row], slot, learned)) {
+        readings[row] = CLOSED;
+        continue;
+      }
+      const lean = ownLeans[row]?.[step] ?? 0;
+      readings[row] = score;
+      grades[row] = forecastGrade(learned, lean);
+      leans[row] = lean;
     }
   });
   return hours;
 }
 
-/** The wheel's hours at an instant. Now goes by the present minute, which it keeps as `minute`. */
+/** The wheel's hours at an instant. Now goes by the present minute. */
 export function wheelAt(table, forecastHours, now) {
   const [forecast, ...later] = wheelHourStarts(now, table.city.timezone).map(
     (start) => forecastHours.find((hour) => hour.start === start) ?? blankHour(table, start),
@@ -62,7 +67,8 @@ export function withNews(table, wheel, news) {
 export function entryAt({ venues, schedules }, hour, row) {
   return {
     venue: venues[row],
-    hoursAssumed: schedules[row].assumed,
+    schedule: schedules[row],
+    minute: hour.minute,
     reading: hour.readings[row],
     grade: hour.grades[row],
     lean: hour.leans[row],
@@ -71,9 +77,10 @@ export function entryAt({ venues, schedules }, hour, row) {
   };
 }
 
-export function blankHour({ venues }, start) {
+export function blankHour({ venues, city }, start) {
   return {
     start,
+    minute: weekMinuteOf(start, city.timezone),
     hasData: false,
     readings: new Int8Array(venues.length).fill(NO_DATA),
     grades: new Uint8Array(venues.length),

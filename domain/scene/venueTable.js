@@ -12,5 +12,5 @@ export function buildVenueTable(venues, city) {
     rowById.set(venue.id, row);
     return scheduleOf(venue, city);
   });
-  return { city, venues, x, y, rowById, schedules };
+  return { city, venues, x, y, rowById, schedules, byNeighbours: [] };
 }

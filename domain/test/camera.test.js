@@ -1,10 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { moveBy } from "../geo.js";
 import {
   MAX_ZOOM,
   cameraAround,
   cameraIntoCluster,
   cameraOnNearest,
+  cameraRevealing,
+  citiesInView,
+  holds,
+  screenPointOf,
   zoomLevelOf,
 } from "../scene/camera.js";
 import { buildVenueTable } from "../scene/venueTable.js";
@@ -60,4 +65,22 @@ test("venues at one door, or at the closest zoom, cannot be pulled apart", () =>
   assert.equal(into(oneDoor, 14), null);
   assert.equal(into(venues, MAX_ZOOM), null);
   assert.notEqual(into(venues, 10), null);
+});
+
+test("an opened venue ends up in the clear, and the camera moves only if it must", () => {
+  const clear = { left: 95, right: 295, top: 150, bottom: 260 };
+  forAll(anyCase, ({ place, zoom }) => {
+    const view = { ...CENTRE, ...PHONE, zoom };
+    const moved = { ...view, ...cameraRevealing(place, view, clear) };
+    const { x, y } = screenPointOf(place, moved);
+    assert.ok(holds(clear, x, y));
+    assert.equal(moved.zoom, Math.max(14, zoom));
+    assert.equal(cameraRevealing(place, moved, clear), null);
+  });
+});
+
+test("a city is in view while any of it is, wherever the centre lies", () => {
+  const city = { centerLat: CENTRE.lat, centerLon: CENTRE.lon, radiusKm: 10 };
+  const seenAt = (zoom) => citiesInView({ ...moveBy(CENTRE, 0, 10_800), ...PHONE, zoom }, [city]);
+  assert.deepEqual([seenAt(14), seenAt(16)], [[city], []]);
 });

@@ -13,6 +13,7 @@ export const PHONE = { width: 390, height: 640 };
 export const FRIDAY_EVENING = Date.parse("2027-01-08T21:10:00+01:00");
 
 const DISTRICTS = 12;
+const NAMES = ["Le Cœur", "O’Merle", "Café des Trois Écluses", "Bar", "Сова"];
 const PERIODS = ["17:00-02:00", "18:00-23:30", "21:30-04:00", "23:00-06:00", "12:00-21:05"];
 
 /** Seeded venues in districts, the first at the centre, with the /scores answer for an instant. */
@@ -28,6 +29,8 @@ export function inventCity(size, seed, now = FRIDAY_EVENING) {
     const weekdays = random() < 0.3 ? [] : [0, 1, 2, 3, 4, 5, 6].filter(() => random() < 0.9);
     return {
       id: `v${n}`,
+      name: `${NAMES[n % NAMES.length]} ${n}`,
+      address: `${n % 90} rue de l’Été`,
       // Some share a door, which no zoom can pull apart.
       ...near(pick(districts), pick([0, ...Array(40).fill(250), ...Array(10).fill(1500)])),
       kind: pick(KINDS),

@@ -4,7 +4,9 @@ import { LEAN, OWN_HISTORY, isKnown } from "../evidence.js";
 import { NO_FILTERS, activeFilterCount } from "../filters.js";
 import { metresBetween, moveBy } from "../geo.js";
 import { CLOSED } from "../levels.js";
-import { areaScore, frameView, isAnythingOpen } from "../scene/frame.js";
+import { rankedRows } from "../scene/busiest.js";
+import { indexClusters } from "../scene/clusters.js";
+import { areaScore, firstOpenStep, frameView } from "../scene/frame.js";
 import { sceneAt } from "../scene/scene.js";
 import { selectVenues } from "../scene/selection.js";
 import { buildVenueTable } from "../scene/venueTable.js";
@@ -25,7 +27,12 @@ function sceneOfStreet(size, zoom, { filters = NO_FILTERS, closed = 0, live, alt
   }));
   const selection = selectVenues(buildVenueTable(venues, CITY), filters);
   const readings = new Int8Array(size).fill(50).fill(CLOSED, 0, closed);
-  const frame = frameView(selection, { ...CENTRE, ...PHONE, zoom }, null);
+  const frame = frameView(
+    selection,
+    { ...CENTRE, ...PHONE, zoom },
+    null,
+    indexClusters(selection.table),
+  );
   const hour = inventHour(selection.table, readings, live);
   alter?.(hour);
   return sceneAt(frame, hour, filters.openOnly);
@@ -161,6 +168,29 @@ test("the area's score is the mean of the venues in view, closed ones counting a
     const open = readings.filter((reading) => reading >= 0);
     const total = open.reduce((sum, reading) => sum + reading, 0);
     assert.equal(areaScore(frame, hour), Math.round(total / readings.length) || 0);
-    assert.equal(isAnythingOpen(frame, hour), open.length > 0);
+    assert.equal(firstOpenStep(frame.inView, [hour]), open.length > 0 ? 0 : -1);
+  });
+});
+
+test("the full list holds all that is in view, and starts as the strip does", () => {
+  forAll(anyCase, (given) => {
+    const { table, frame, hour, scene } = stage(given);
+    const rows = rankedRows(frame, hour);
+    assert.deepEqual(new Set(rows), new Set(frame.inView));
+    assert.deepEqual(
+      rows.slice(0, scene.busiest.length).map((row) => table.venues[row].id),
+      idsOf(scene.busiest),
+    );
+  });
+});
+
+test("the venues in view that are closed only by assumption are counted", () => {
+  forAll(anyCase, (given) => {
+    const { view, passing, scene } = stage(given);
+    const assumed = passing.filter(
+      ({ venue, reading }) =>
+        reading === CLOSED && venue.openingHours.length === 0 && isInView(venue, view),
+    );
+    assert.equal(scene.assumedClosedCount, assumed.length);
   });
 });

@@ -1,10 +1,11 @@
 import fc from "fast-check";
 import { FILTER_GROUPS, NO_FILTERS } from "../filters.js";
 import { moveBy, worldX, worldY } from "../geo.js";
+import { indexClusters } from "../scene/clusters.js";
 import { frameView } from "../scene/frame.js";
+import { newsFrom } from "../scene/news.js";
 import { sceneAt } from "../scene/scene.js";
 import { selectVenues } from "../scene/selection.js";
-import { newsFrom } from "../scene/news.js";
 import { entryAt, readForecasts, wheelAt, withNews } from "../scene/timeline.js";
 import { buildVenueTable } from "../scene/venueTable.js";
 import { CENTRE, CITY, FRIDAY_EVENING, PHONE, inventCity } from "./inventedCity.js";
@@ -13,7 +14,11 @@ const CITIES = [0, 1, 30, 250, 900, 1500].map((size, seed) => {
   const { venues, scores } = inventCity(size, seed);
   const table = buildVenueTable(venues, CITY);
   const forecast = wheelAt(table, readForecasts(table, scores), FRIDAY_EVENING);
-  return { table, wheel: withNews(table, forecast, newsFrom(scores.hourStarts[0], scores)) };
+  return {
+    table,
+    clusterIndex: indexClusters(table),
+    wheel: withNews(table, forecast, newsFrom(scores.hourStarts[0], scores)),
+  };
 });
 
 const offset = fc.integer({ min: -2500, max: 2500 });
@@ -37,9 +42,9 @@ export const anyCase = fc.record({
 });
 
 export function stage({ city, filters, place, zoom, step, user }) {
-  const { table, wheel } = CITIES[city];
+  const { table, clusterIndex, wheel } = CITIES[city];
   const view = { ...place, ...PHONE, zoom };
-  const frame = frameView(selectVenues(table, filters), view, user);
+  const frame = frameView(selectVenues(table, filters), view, user, clusterIndex);
   const hour = wheel[step];
   const spots = table.venues.map((_, row) => ({ row, ...entryAt(table, hour, row) }));
   const passing = spots.filter(({ venue }) => passes(venue, filters));
