@@ -21,12 +21,12 @@ export const browserTest = (name, run) =>
 
 /**
  * Opens the preview as a new phone, past onboarding unless `fresh`, and signed in as `user` (from
- * the server's signUp) if given. With `position: null`, location is denied.
+ * the server's signUp) if given. With `position: null`, location is denied. `before` runs in the page first.
  */
 export async function openApp(
   t,
   server,
-  { position = BASTILLE, user, language = "en", viewport = LARGE_PHONE, fresh } = {},
+  { position = BASTILLE, user, language = "en", viewport = LARGE_PHONE, fresh, before } = {},
 ) {
   launching ??= launchChromium();
   const context = await (
@@ -54,6 +54,7 @@ export async function openApp(
     if (localStorage.length === 0)
       for (const [key, value] of entries) localStorage.setItem(key, value);
   }, Object.entries(stored));
+  if (before) await context.addInitScript(before);
   const page = await context.newPage();
   await page.goto(server.url);
   return page;

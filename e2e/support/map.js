@@ -1,5 +1,6 @@
 import { moveBy } from "../../domain/geo.js";
-import { BASTILLE } from "../../server/test/support/server.js";
+import { BASTILLE, startServer } from "../../server/test/support/server.js";
+import { inFront, tap } from "./app.js";
 
 /** Venues in rows of 20 around Bastille, `gap` metres apart. */
 export const venueGrid = (count, gap, fieldsOf = () => ({})) =>
@@ -45,3 +46,31 @@ export async function drag(page, locator, right, down) {
   await page.mouse.move(x + width / 2 + right, y + height / 2 + down + 1);
   await page.mouse.up();
 }
+
+/** Zooms by whole levels, as the keyboard does. */
+export async function zoomBy(page, levels) {
+  for (let done = 0; done < Math.abs(levels); done++) {
+    await page
+      .getByTestId("map")
+      .locator("canvas")
+      .press(levels > 0 ? "+" : "-");
+    await page.waitForTimeout(400);
+  }
+}
+
+export async function cityWith(t, venues, options) {
+  const server = await startServer(t, options);
+  return { ...server, venues: await server.addVenues(venues) };
+}
+
+export async function searchFor(page, query) {
+  await tap(page, "Search");
+  await page.getByRole("textbox").fill(query);
+}
+
+/** The rows of the list sheet in front. */
+export const listedVenues = (page) =>
+  inFront(page, page.getByTestId("venue-row")).getByRole("button");
+
+export const closeSheet = (page) =>
+  inFront(page, page.getByLabel("Close", { exact: true })).click();

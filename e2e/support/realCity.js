@@ -5,7 +5,10 @@ import { startServer } from "../../server/test/support/server.js";
 import { browserTest } from "./app.js";
 
 const SAMPLES = process.env.NIGHTLIFE_SAMPLE_DATA;
-const FILES = { paris: "paris-osm-fr-bars.csv" };
+const FILES = {
+  paris: "paris-osm-fr-bars.csv",
+  "san-francisco": "san-francisco-abc-bar-licences.csv",
+};
 
 export const RUE_DE_LAPPE = { lat: 48.85365, lon: 2.3727 };
 

@@ -3,10 +3,12 @@ import Constants from "expo-constants";
 import { Platform, UIManager } from "react-native";
 import { NO_FILTERS } from "@nightlife/domain/filters.js";
 import { CLOSED } from "@nightlife/domain/levels.js";
+import { indexClusters } from "@nightlife/domain/scene/clusters.js";
 import { frameView } from "@nightlife/domain/scene/frame.js";
+import { withNames } from "@nightlife/domain/scene/names.js";
 import { sceneAt } from "@nightlife/domain/scene/scene.js";
 import { selectVenues } from "@nightlife/domain/scene/selection.js";
-import { blankHour, withNews } from "@nightlife/domain/scene/timeline.js";
+import { blankHour, entryAt, withNews } from "@nightlife/domain/scene/timeline.js";
 import { buildVenueTable } from "@nightlife/domain/scene/venueTable.js";
 import MapCanvas from "../src/components/map/MapCanvas";
 import PinMap from "../src/components/map/PinMap";
@@ -23,14 +25,17 @@ const DISTRICT = { ...STREET, zoom: 13 };
 const ANCHOR = { latitude: -84, longitude: 0, weight: 8192 };
 const HEAT_VIEW = Platform.OS === "ios" ? "AIRGoogleMapHeatmap" : "AIRMapHeatmap";
 const venues = venuesOnGrid(200);
-const selection = selectVenues(buildVenueTable(venues, { closesBy: null }), NO_FILTERS);
+const selection = selectVenues(buildVenueTable(venues, { timezone: "Europe/Paris" }), NO_FILTERS);
+const clusterIndex = indexClusters(selection.table);
 const handlers = { onCameraChange: jest.fn(), onPinPress: jest.fn(), onClusterPress: jest.fn() };
 
-function sceneOf(readingAt, { camera = STREET, openOnly = false, news } = {}) {
+function sceneOf(readingAt, { camera = STREET, openOnly = false, news, chosenRow } = {}) {
   const readings = Int8Array.from(venues, (_, row) => readingAt(row));
   const guessed = { ...blankHour(selection.table, 0), readings, minute: 22 * 60 };
   const [hour] = withNews(selection.table, [guessed], { hourStart: 0, ...news });
-  return sceneAt(frameView(selection, { ...camera, ...SIZE }, null), hour, openOnly);
+  const view = { ...camera, ...SIZE };
+  const scene = sceneAt(frameView(selection, view, null, clusterIndex), hour, openOnly);
+  return withNames(scene, view, chosenRow && entryAt(selection.table, hour, chosenRow));
 }
 
 const canvas = (props) => (
@@ -144,6 +149,13 @@ describe("markers", () => {
     expect(calls.marker).not.toHaveBeenCalled();
     fireEvent.press(screen.getByText("199"));
     expect(handlers.onClusterPress.mock.calls[0][0]).toBe(scene.clusters[0].rows);
+  });
+
+  test("the opened venue has a pin and a name even among clusters, and its name opens it", () => {
+    open(canvas({ scene: sceneOf(() => 60, { camera: DISTRICT, chosenRow: 7 }) }));
+    expect(screen.getByLabelText("Bar 7, Usually lively")).toBeTruthy();
+    fireEvent.press(screen.getByText("Bar 7"));
+    expect(handlers.onPinPress).toHaveBeenCalledWith(venues[7]);
   });
 
   test("drawn markers stop being tracked", () => {

@@ -70,6 +70,8 @@ export const SHADOWS = {
 
 export const GUTTER = 16;
 export const TOUCH_SIZE = 44;
+/** How much of the screen a sheet may take when the map above it matters. */
+export const MAP_SHEET_SHARE = 0.66;
 export const DISABLED_OPACITY = 0.45;
 // Text in fixed-size controls follows the system's size only this far.
 export const TIGHT_FONT_SCALE = 1.3;

@@ -2,51 +2,43 @@
 import { centreOf, cityAt, isInCity, nearestCity } from "@nightlife/domain/geo.js";
 import { WALKING_ZOOM } from "@nightlife/domain/scene/camera.js";
 import { recentPosition, requirePermission, roughPosition } from "../lib/position";
-import { useCameraStore } from "../stores/cameraStore";
+import { aimAround, moveCamera, settleCamera, useCameraStore } from "../stores/cameraStore";
 import { liveCityById, selectLiveCities, useCatalogueStore } from "../stores/catalogueStore";
-import { NO_CITY, useCityStore } from "../stores/cityStore";
-import { selectPosition, useLocationStore } from "../stores/locationStore";
-import { usePreferencesStore } from "../stores/preferencesStore";
+import { showCity, useCityStore } from "../stores/cityStore";
+import { useLocationStore } from "../stores/locationStore";
+import { rememberCity, usePreferencesStore } from "../stores/preferencesStore";
 
 const liveCities = () => selectLiveCities(useCatalogueStore.getState());
+
+const lastCity = () => liveCityById(usePreferencesStore.getState().lastCityId);
 
 /** Opens the map on the best place known so far. Does nothing after the first fix. */
 export function placeMap() {
   const { databaseId, demoStart } = useCatalogueStore.getState();
   if (useCameraStore.getState().settled || databaseId === null) return;
-  const { fix, standIn } = useLocationStore.getState();
-  const unplaced = useCityStore.getState().city === null;
-
-  if (demoStart) {
-    const city = liveCityById(demoStart.cityId);
-    if (fix && isInCity(fix, city)) return showOwnPosition(fix);
-    if (unplaced) showPlace(city, demoStart, false);
-    if (!standIn)
-      useLocationStore.setState({ standIn: { lat: demoStart.lat, lon: demoStart.lon } });
-  } else if (fix) {
-    showOwnPosition(fix);
-  } else if (unplaced) {
-    const lastCity = liveCityById(usePreferencesStore.getState().lastCityId);
-    if (lastCity) showPlace(lastCity, centreOf(lastCity), false);
-  }
+  const { fix } = useLocationStore.getState();
+  const opening = lastCity() ?? liveCityById(demoStart?.cityId);
+  if (fix && (!demoStart || isInCity(fix, opening))) return showOwnPosition(fix);
+  if (!opening || useCityStore.getState().city) return;
+  showCity(opening);
+  aimAround(arriveIn(opening));
 }
 
-export function jumpToCity(city) {
-  const position = selectPosition(useLocationStore.getState());
-  showPlace(city, position && isInCity(position, city) ? position : centreOf(city), true);
+export const jumpToCity = (city) => showPlace(city, arriveIn(city));
+
+/** For a city that the user has panned to, so the camera stays. */
+export function showCityInView(city) {
+  arriveIn(city);
+  chooseCity(city);
 }
 
 export function jumpToNearestCity() {
   jumpToCity(nearestCity(useCameraStore.getState().camera, liveCities()));
 }
 
-export function showVenueOnMap(venue) {
-  showPlace(liveCityById(venue.cityId), venue, true);
-}
-
-/** Frames the matches nearest to the view, unless `onlyIfLost` is set and plenty show already. */
-export function frameMatches({ onlyIfLost }) {
-  useCameraStore.setState({ aim: { matches: true, onlyIfLost }, settled: true });
+export function showPlace(city, point) {
+  chooseCity(city);
+  aimAround(point);
 }
 
 export async function locateMe() {
@@ -76,17 +68,28 @@ function showOwnPosition(fix) {
   const city =
     cityAt(fix, liveCities()) ??
     useCityStore.getState().city ??
-    liveCityById(usePreferencesStore.getState().lastCityId) ??
+    lastCity() ??
     nearestCity(fix, liveCities());
   if (!city) return;
-  showPlace(city, fix, true);
+  const { camera } = useCameraStore.getState();
+  chooseCity(city);
+  if (camera?.zoom > WALKING_ZOOM) moveCamera({ ...fix, zoom: camera.zoom });
+  else aimAround(fix);
   useLocationStore.setState({ standIn: null });
 }
 
-function showPlace(city, { lat, lon }, settled) {
-  const camera = { lat, lon, zoom: WALKING_ZOOM };
-  useCameraStore.setState({ camera, move: camera, aim: { around: { lat, lon } }, settled });
-  if (useCityStore.getState().city?.id === city.id) return;
-  useCityStore.setState({ ...NO_CITY, city });
-  usePreferencesStore.setState({ lastCityId: city.id });
+// Where a visit starts. The demo pretends that the user stands there, so that they can report.
+function arriveIn(city) {
+  const { demoStart } = useCatalogueStore.getState();
+  const { fix } = useLocationStore.getState();
+  const isThere = fix && isInCity(fix, city);
+  const { lat, lon } = demoStart?.cityId === city.id ? demoStart : centreOf(city);
+  useLocationStore.setState({ standIn: demoStart && !isThere ? { lat, lon } : null });
+  return isThere ? fix : { lat, lon };
+}
+
+function chooseCity(city) {
+  settleCamera();
+  showCity(city);
+  rememberCity(city);
 }

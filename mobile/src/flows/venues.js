@@ -1,3 +1,18 @@
-import { openScreen } from "../lib/navigation";
+import { openScreen, showTab } from "../lib/navigation";
+import { aimAtVenue } from "../stores/cameraStore";
+import { liveCityById } from "../stores/catalogueStore";
+import { chooseVenue } from "../stores/cityStore";
+import { showPlace } from "./placement";
 
-export const openVenue = (venue) => openScreen("VenueDetail", { venue });
+/** Marks a venue on the map, and opens its sheet below it. */
+export function openVenue(venue) {
+  chooseVenue(venue);
+  aimAtVenue(venue);
+  openScreen("VenueDetail", { venue, onMap: true });
+}
+
+export function showVenueOnMap(venue) {
+  showPlace(liveCityById(venue.cityId), venue);
+  chooseVenue(venue);
+  showTab("Map");
+}

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useDeferredValue, useMemo } from "react";
+import { createVenueSearch } from "@nightlife/domain/search.js";
 import { curatorService } from "../services/curatorService";
-import { createVenueSearch } from "../utils/venueSearch";
 
 export const curatorVenuesQuery = (cityId) => ({
   queryKey: ["curator", "venues", cityId],

@@ -1,53 +1,60 @@
-import { useDeferredValue, useEffect, useMemo } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { isInCity } from "@nightlife/domain/geo.js";
-import { cameraAround, cameraOnNearest } from "@nightlife/domain/scene/camera.js";
+import { indexClusters } from "@nightlife/domain/scene/clusters.js";
 import { areaScore, frameView } from "@nightlife/domain/scene/frame.js";
-import { FEW_MATCHES, shownRows } from "@nightlife/domain/scene/markers.js";
+import { withNames } from "@nightlife/domain/scene/names.js";
 import { sceneAt } from "@nightlife/domain/scene/scene.js";
 import { selectVenues } from "@nightlife/domain/scene/selection.js";
-import { moveCamera, useCameraStore } from "../stores/cameraStore";
+import { entryAt } from "@nightlife/domain/scene/timeline.js";
+import { useCameraStore } from "../stores/cameraStore";
 import { selectStep, selectTable, selectWheel, useCityStore } from "../stores/cityStore";
 import { usePreferencesStore } from "../stores/preferencesStore";
+
+const FIRST_PAINT_MS = 32;
 
 /** The scene, in stages that are each redone only when their own inputs change. */
 export function useScene(size, position) {
   const table = useCityStore(selectTable);
   const wheel = useCityStore(selectWheel);
+  const chosenStep = useCityStore(selectStep);
   // The wheel answers first; the map follows in slices that a newer step can interrupt.
-  const step = useDeferredValue(useCityStore(selectStep));
+  const step = useDeferredValue(chosenStep);
   const hour = wheel?.[step];
+  const chosenId = useCityStore((state) => state.chosenVenueId);
   const camera = useCameraStore((state) => state.camera);
-  const aim = useCameraStore((state) => state.aim);
-  const { kinds, musicStyles, dressCodes, clientele, openOnly } = usePreferencesStore(
-    (state) => state.filters,
-  );
+  const filters = usePreferencesStore((state) => state.filters);
 
-  const selection = useMemo(
-    () => table && selectVenues(table, { kinds, musicStyles, dressCodes, clientele }),
-    [table, kinds, musicStyles, dressCodes, clientele],
-  );
+  const clusterIndex = useClusterIndex(table);
+  const selection = useMemo(() => table && selectVenues(table, filters), [table, filters]);
+  const view = useMemo(() => camera && size && { ...camera, ...size }, [camera, size]);
   // From another city, "nearer" would only mean the edge of the view that faces it.
   const origin = table && position && isInCity(position, table.city) ? position : null;
   const frame = useMemo(
-    () => selection && camera && size && frameView(selection, { ...camera, ...size }, origin),
-    [selection, camera, size, origin],
+    () => selection && view && frameView(selection, view, origin, clusterIndex),
+    [selection, view, origin, clusterIndex],
   );
-  const scene = useMemo(() => frame && sceneAt(frame, hour, openOnly), [frame, hour, openOnly]);
+  const scene = useMemo(() => {
+    if (!frame) return null;
+    const row = table.rowById.get(chosenId);
+    const chosen = row === undefined ? null : entryAt(table, hour, row);
+    return withNames(sceneAt(frame, hour, filters.openOnly), frame.view, chosen);
+  }, [table, frame, hour, filters, chosenId]);
   const areaScores = useMemo(
     () => frame && wheel.map((each) => areaScore(frame, each)),
     [frame, wheel],
   );
 
-  useEffect(() => {
-    if (!aim || !scene) return;
-    if (aim.around) return moveCamera(cameraAround(aim.around, table, selection.rows, size));
-    const lost = scene.fewMatches || scene.inViewCount === 0;
-    if (scene.matchCount === 0 || (aim.onlyIfLost && !lost))
-      return useCameraStore.setState({ aim: null });
-    moveCamera(
-      cameraOnNearest(camera, table, shownRows(selection.rows, hour, openOnly), size, FEW_MATCHES),
-    );
-  }, [aim, scene, table, selection, size, camera, hour, openOnly]);
+  return { wheel, hour, view, frame, scene, areaScores, isBehind: step !== chosenStep };
+}
 
-  return { wheel, hour, camera, frame, scene, areaScores };
+// A city's clusters wait until its first heat is on screen.
+function useClusterIndex(table) {
+  const cityId = table?.city.id;
+  const [paintedId, setPaintedId] = useState(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setPaintedId(cityId), FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [cityId]);
+  const painted = paintedId === cityId;
+  return useMemo(() => (table && painted ? indexClusters(table) : null), [table, painted]);
 }

@@ -16,6 +16,7 @@ import FiltersScreen from "../screens/stack/FiltersScreen";
 import ProposeCityScreen from "../screens/stack/ProposeCityScreen";
 import ReportNearbyScreen from "../screens/stack/ReportNearbyScreen";
 import ReportScreen from "../screens/stack/ReportScreen";
+import SearchScreen from "../screens/stack/SearchScreen";
 import VenueDetailScreen from "../screens/stack/VenueDetailScreen";
 import VenueFormScreen from "../screens/stack/VenueFormScreen";
 import VenueListScreen from "../screens/stack/VenueListScreen";
@@ -50,6 +51,7 @@ export default function RootNavigator() {
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
           <Stack.Screen name="VenueList" component={VenueListScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Filters" component={FiltersScreen} />
           <Stack.Screen name="CityPicker" component={CityPickerScreen} />
           <Stack.Screen name="ReportNearby" component={ReportNearbyScreen} />

@@ -1,8 +1,9 @@
 import { create } from "zustand";
+import { WALKING_ZOOM } from "@nightlife/domain/scene/camera.js";
 
 /**
  * `camera` is where the map is, and `move` the last place that it was sent to. `aim` is a wish
- * that needs venues to become a move. Once `settled`, the map moves only when asked.
+ * that needs venues or the map's size to become a move. Once `settled`, it moves only when asked.
  */
 export const useCameraStore = create(() => ({
   camera: null,
@@ -11,10 +12,23 @@ export const useCameraStore = create(() => ({
   settled: false,
 }));
 
-export function moveCamera(camera) {
-  useCameraStore.setState({ camera, move: camera, aim: null });
+const set = useCameraStore.setState;
+
+export const moveCamera = (camera) => set({ camera, move: camera, aim: null });
+
+export const followMap = (camera, movedByUser) =>
+  set(movedByUser ? { camera, aim: null, settled: true } : { camera });
+
+export const settleCamera = () => set({ settled: true });
+
+export function aimAround({ lat, lon }) {
+  const camera = { lat, lon, zoom: WALKING_ZOOM };
+  set({ camera, move: camera, aim: { around: { lat, lon } } });
 }
 
-export function followMap(camera, movedByUser) {
-  useCameraStore.setState(movedByUser ? { camera, aim: null, settled: true } : { camera });
-}
+/** Frames the matches nearest to the view, unless `onlyIfLost` is set and plenty show already. */
+export const aimAtMatches = ({ onlyIfLost }) => set({ aim: { onlyIfLost }, settled: true });
+
+export const aimAtVenue = (venue) => set({ aim: { venue }, settled: true });
+
+export const dropAim = () => set({ aim: null });

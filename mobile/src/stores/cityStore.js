@@ -11,6 +11,7 @@ export const NO_CITY = {
   news: null,
   updatedAt: null,
   chosenHour: null,
+  chosenVenueId: null,
 };
 
 /** The city on screen. `minute` is the server's time, and `chosenHour` is null for Now. */
@@ -23,11 +24,6 @@ const wheelOf = memoizeOne(wheelAt);
 const liveWheelOf = memoizeOne(withNews);
 
 export const selectTable = ({ venues, city }) => venues && tableOf(venues, city);
-
-export function selectListed(state, venueId) {
-  const table = selectTable(state);
-  return table?.venues[table.rowById.get(venueId)];
-}
 
 export function selectWheel(state) {
   const table = selectTable(state);
@@ -49,4 +45,10 @@ export function chooseStep(step) {
   useCityStore.setState((state) => ({
     chosenHour: step === 0 ? null : selectWheel(state)?.[step].start,
   }));
+}
+
+export const chooseVenue = ({ id }) => useCityStore.setState({ chosenVenueId: id });
+
+export function showCity(city) {
+  if (useCityStore.getState().city?.id !== city.id) useCityStore.setState({ ...NO_CITY, city });
 }

@@ -20,3 +20,9 @@ const preferences = z.object({
 export const usePreferencesStore = create(
   persist(() => preferences.parse({}), persistedAs("preferences", preferences)),
 );
+
+const set = usePreferencesStore.setState;
+
+export const applyFilters = (filters) => set({ filters });
+
+export const rememberCity = ({ id }) => set({ lastCityId: id });

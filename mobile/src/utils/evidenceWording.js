@@ -11,8 +11,8 @@ export const levelText = (reading) => i18n.t(`levels.${levelNameOf(reading)}`);
 export const showsNumber = ({ reading, grade }) => reading >= 0 && isKnown(grade);
 
 /** "Busy" for what is known, and "Usually busy" for what is guessed. */
-export function headlineText({ reading, grade, hoursAssumed }) {
-  if (reading === CLOSED && hoursAssumed) return i18n.t("evidence.probablyClosed");
+export function headlineText({ reading, grade, schedule }) {
+  if (reading === CLOSED && schedule.assumed) return i18n.t("evidence.probablyClosed");
   if (reading < 0 || isKnown(grade)) return levelText(reading);
   return i18n.t(`evidence.usually.${levelNameOf(reading)}`);
 }

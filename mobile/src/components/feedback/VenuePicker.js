@@ -1,10 +1,10 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { createVenueSearch } from "@nightlife/domain/search.js";
 import { MapPinIcon, XIcon } from "../../constants/icons";
 import { TONES } from "../../constants/theme";
 import { useCityStore } from "../../stores/cityStore";
-import { createVenueSearch } from "../../utils/venueSearch";
 import ListRow from "../ui/ListRow";
 import RoundButton from "../ui/RoundButton";
 import TextField from "../ui/TextField";
@@ -42,7 +42,7 @@ export default function VenuePicker({ venue, onChange }) {
     <View style={styles.picker}>
       <TextField
         label={t("feedback.venue")}
-        placeholder={t("feedback.venueSearch")}
+        placeholder={t("search.field")}
         hint={matches?.length === 0 && t("feedback.noVenue")}
         value={query}
         onChangeText={setQuery}

@@ -15,8 +15,10 @@ export default function BusiestCard({ entry, distance }) {
       onPress={() => openVenue(entry.venue)}
     >
       <ScoreDisc entry={entry} />
-      <View>
-        <Typography variant="strong">{entry.venue.name}</Typography>
+      <View style={styles.words}>
+        <Typography variant="strong" numberOfLines={1}>
+          {entry.venue.name}
+        </Typography>
         <Typography variant="caption" style={styles.line}>
           {joined(headlineText(entry), distance)}
         </Typography>
@@ -29,6 +31,7 @@ export default function BusiestCard({ entry, distance }) {
 const styles = StyleSheet.create({
   card: {
     minHeight: 56,
+    maxWidth: 272,
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
@@ -40,5 +43,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.page,
   },
   live: { borderColor: COLORS.brand, backgroundColor: COLORS.brandTint },
+  words: { flexShrink: 1 },
   line: { fontSize: 12, lineHeight: 15 },
 });

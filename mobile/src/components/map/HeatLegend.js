@@ -1,25 +1,31 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BANDS } from "@nightlife/domain/levels.js";
-import { BAND_COLORS, MAP_COLORS, RADII } from "../../constants/theme";
+import { BAND_COLORS, MAP_COLORS, RADII, TIGHT_FONT_SCALE } from "../../constants/theme";
 import Typography from "../ui/Typography";
 
+/** It names no level, because colours change at other scores than the levels' names do. */
 export default function HeatLegend() {
   const { t } = useTranslation();
-  const end = (level) => (
-    <Typography variant="strong" color={MAP_COLORS.districtLabel} style={styles.end}>
-      {t(`levels.${level}`)}
+  const end = (name) => (
+    <Typography
+      variant="strong"
+      color={MAP_COLORS.districtLabel}
+      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+      style={styles.end}
+    >
+      {t(`map.legend.${name}`)}
     </Typography>
   );
   return (
     <View style={styles.legend}>
-      {end("empty")}
+      {end("low")}
       <View style={styles.ramp}>
         {BANDS.map(({ name, min, max }) => (
           <View key={name} style={{ flex: max - min, backgroundColor: BAND_COLORS[name].fill }} />
         ))}
       </View>
-      {end("packed")}
+      {end("high")}
     </View>
   );
 }

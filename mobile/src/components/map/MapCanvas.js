@@ -2,15 +2,18 @@ import { memo, useCallback, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { bandOf } from "@nightlife/domain/levels.js";
 import { clusterLabel, pinLabel } from "../../utils/evidenceWording";
+import ChosenRing from "./ChosenRing";
 import ClusterMarker from "./native/ClusterMarker";
+import { cameraOfRegion } from "./native/coordinates";
 import GoogleMap from "./native/GoogleMap";
 import HeatLayer from "./native/HeatLayer";
 import MarkedPin from "./native/MarkedPin";
+import NameMarker from "./native/NameMarker";
 import UserMarker from "./native/UserMarker";
 import VenuePin from "./native/VenuePin";
-import { cameraOfRegion } from "./native/coordinates";
+import ViewMarker, { CENTRED } from "./native/ViewMarker";
 
-const EMPTY_SCENE = { heat: [], pins: [], clusters: [] };
+const EMPTY_SCENE = { heat: [], pins: [], clusters: [], names: [] };
 
 function MapCanvas({
   scene,
@@ -18,13 +21,14 @@ function MapCanvas({
   move,
   size,
   userPosition,
+  pretending,
   onCameraChange,
   onPinPress,
   onClusterPress,
 }) {
   // Memoised, the map would otherwise keep its labels in the old language.
   useTranslation();
-  const { heat, pins, clusters } = scene ?? EMPTY_SCENE;
+  const { heat, pins, clusters, names, chosen } = scene ?? EMPTY_SCENE;
 
   // Rows are looked up on the press: as a prop they would redraw every cluster at every hour.
   const latestClusters = useRef(clusters);
@@ -68,7 +72,15 @@ function MapCanvas({
           onPress={pressCluster}
         />
       ))}
-      {userPosition && <UserMarker position={userPosition} />}
+      {names.map(({ key, ...name }) => (
+        <NameMarker key={key} {...name} onPress={onPinPress} />
+      ))}
+      {chosen && (
+        <ViewMarker point={chosen} anchor={CENTRED} onPress={() => onPinPress(chosen)}>
+          <ChosenRing />
+        </ViewMarker>
+      )}
+      {userPosition && <UserMarker position={userPosition} pretending={pretending} />}
     </GoogleMap>
   );
 }

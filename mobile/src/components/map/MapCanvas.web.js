@@ -1,21 +1,31 @@
 import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-
 import { TOUCH_SIZE } from "../../constants/theme";
 import { clusterLabel, pinLabel } from "../../utils/evidenceWording";
+import ChosenRing from "./ChosenRing";
 import MapUnavailable from "./MapUnavailable";
-import UserDot from "./UserDot";
+import UserDot, { USER_DOT_RADIUS } from "./UserDot";
 import { drawHeat } from "./web/heatLayer";
 import MarkerButton from "./web/MarkerButton";
-import SketchMarker from "./web/SketchMarker";
+import SketchMarker, { LAYERS } from "./web/SketchMarker";
+import SketchTag from "./web/SketchTag";
 import { cameraOf, toMapCamera, useSketchMap } from "./web/useSketchMap";
 
 const MARKER_MIDDLE = 18;
 
-function MapCanvas({ scene, now, move, userPosition, onCameraChange, onPinPress, onClusterPress }) {
+function MapCanvas({
+  scene,
+  now,
+  move,
+  userPosition,
+  pretending,
+  onCameraChange,
+  onPinPress,
+  onClusterPress,
+}) {
   const { t } = useTranslation();
   const { map, failed, attach } = useSketchMap(move);
-  const { pins = [], clusters = [] } = scene ?? {};
+  const { pins = [], clusters = [], names = [], chosen } = scene ?? {};
 
   useEffect(
     () =>
@@ -40,9 +50,10 @@ function MapCanvas({ scene, now, move, userPosition, onCameraChange, onPinPress,
 
   useEffect(() => {
     return map?.on("click", (event) => {
-      const marker = markerTapped(map, event, scene ? [...scene.pins, ...scene.clusters] : []);
-      if (marker?.entry) onPinPress(marker.entry.venue);
-      else if (marker) onClusterPress(marker.rows);
+      const marker =
+        scene && markerTapped(map, event, [...scene.pins, ...scene.clusters, ...scene.names]);
+      if (marker?.rows) onClusterPress(marker.rows);
+      else if (marker) onPinPress(placeOf(marker));
     }).unsubscribe;
   }, [map, scene, onPinPress, onClusterPress]);
 
@@ -58,11 +69,42 @@ function MapCanvas({ scene, now, move, userPosition, onCameraChange, onPinPress,
         <>
           {userPosition && (
             <SketchMarker map={map} {...userPosition} anchor="center">
-              <div role="img" aria-label={t("map.you")}>
+              <div role="img" aria-label={t(pretending ? "map.pretend" : "map.you")}>
                 <UserDot />
               </div>
             </SketchMarker>
           )}
+          {pretending && (
+            <SketchTag
+              map={map}
+              point={userPosition}
+              text={t("map.pretend")}
+              side="below"
+              gap={USER_DOT_RADIUS}
+            />
+          )}
+          {chosen && (
+            <SketchMarker
+              map={map}
+              lat={chosen.lat}
+              lon={chosen.lon}
+              anchor="center"
+              layer={LAYERS.live}
+            >
+              <ChosenRing />
+            </SketchMarker>
+          )}
+          {names.map(({ key, venue, side, gap }) => (
+            <SketchTag
+              key={key}
+              markerKey={key}
+              map={map}
+              point={venue}
+              text={venue.name}
+              side={side}
+              gap={gap}
+            />
+          ))}
           {pins.map(({ key, entry, mark }) => (
             <MarkerButton
               key={key}
@@ -70,6 +112,7 @@ function MapCanvas({ scene, now, move, userPosition, onCameraChange, onPinPress,
               map={map}
               lat={entry.venue.lat}
               lon={entry.venue.lon}
+              chosen={entry.venue === chosen}
               reading={entry.reading}
               mark={mark}
               label={pinLabel(entry, now)}
@@ -97,12 +140,14 @@ function MapCanvas({ scene, now, move, userPosition, onCameraChange, onPinPress,
 
 export default memo(MapCanvas);
 
+const placeOf = (marker) => marker.entry?.venue ?? marker.venue ?? marker;
+
 // Markers are drawn small so that the heat shows, so a tap within a thumb's reach of one counts.
 function markerTapped(map, { originalEvent, point }, markers) {
   const key = originalEvent.target.closest("[data-key]")?.dataset.key;
   if (key) return markers.find((marker) => marker.key === key);
   const away = (marker) => {
-    const { lat, lon } = marker.entry?.venue ?? marker;
+    const { lat, lon } = placeOf(marker);
     const { x, y } = map.project([lon, lat]);
     return Math.hypot(x - point.x, y - MARKER_MIDDLE - point.y);
   };

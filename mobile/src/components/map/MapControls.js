@@ -8,6 +8,7 @@ import {
   ChevronDownIcon,
   LocateFixedIcon,
   RadioIcon,
+  SearchIcon,
   SlidersHorizontalIcon,
 } from "../../constants/icons";
 import { COLORS, MAP_COLORS, RADII, SHADOWS, TONES, TOUCH_SIZE } from "../../constants/theme";
@@ -85,6 +86,14 @@ function MapControls({ city, hasVenues, nothingLive }) {
               onPress={() => whenOnline(() => openScreen("ReportNearby"))}
             />
           )}
+          {hasVenues && (
+            <RoundButton
+              floating
+              icon={SearchIcon}
+              label={t("search.title")}
+              onPress={() => openScreen("Search")}
+            />
+          )}
           <RoundButton
             floating
             icon={LocateFixedIcon}
@@ -110,6 +119,7 @@ const styles = StyleSheet.create({
   top: { position: "absolute", left: 12, right: 12, gap: 8, pointerEvents: "box-none" },
   bottom: {
     position: "absolute",
+    left: 12,
     right: 12,
     bottom: 8,
     alignItems: "flex-end",
@@ -151,5 +161,13 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: COLORS.brandDeep,
   },
-  credits: { fontSize: 10, lineHeight: 12, marginTop: -4 },
+  credits: {
+    fontSize: 10,
+    lineHeight: 14,
+    marginTop: -5,
+    paddingHorizontal: 6,
+    borderRadius: RADII.tag,
+    overflow: "hidden",
+    backgroundColor: MAP_COLORS.land,
+  },
 });

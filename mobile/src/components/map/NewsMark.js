@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import { bandOf } from "@nightlife/domain/levels.js";
+import { PIN_SIZES } from "@nightlife/domain/scene/pinBoxes.js";
 import { BAND_COLORS, COLORS, FONTS, RADII } from "../../constants/theme";
 
 /** A live venue's score, larger than any pin; or, smaller, a question that asks for a second person. */
@@ -28,8 +29,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: COLORS.card,
   },
-  live: { width: 54, height: 54, borderWidth: 5, borderColor: COLORS.brand },
-  unconfirmed: { width: 30, height: 30, borderWidth: 3 },
+  live: { ...PIN_SIZES.live, borderWidth: 5, borderColor: COLORS.brand },
+  unconfirmed: { ...PIN_SIZES.unconfirmed, borderWidth: 3 },
   figure: { fontFamily: FONTS.figure, fontSize: 15, color: COLORS.ink },
   score: {
     width: 36,

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { COLORS, MAP_COLORS, RADII } from "../../constants/theme";
 
+export const USER_DOT_RADIUS = 17;
+
 export default function UserDot() {
   return (
     <View collapsable={false} style={styles.halo}>
@@ -11,8 +13,8 @@ export default function UserDot() {
 
 const styles = StyleSheet.create({
   halo: {
-    width: 34,
-    height: 34,
+    width: 2 * USER_DOT_RADIUS,
+    height: 2 * USER_DOT_RADIUS,
     borderRadius: RADII.pill,
     backgroundColor: MAP_COLORS.userHalo,
     alignItems: "center",

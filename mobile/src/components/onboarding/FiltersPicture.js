@@ -16,9 +16,9 @@ export default function FiltersPicture() {
   return (
     <NightPicture spots={SPOTS}>
       <Card style={styles.chips}>
-        <Tag label={t("onboarding.filters.music")} icon={CheckIcon} colors={TONES.solid} />
-        <Tag label={t("onboarding.filters.kind")} />
-        <Tag label={t("onboarding.filters.dress")} icon={CheckIcon} colors={TONES.solid} />
+        <Tag label={t("musicStyles.techno")} icon={CheckIcon} colors={TONES.solid} />
+        <Tag label={t("kind.pub")} />
+        <Tag label={t("dressCode.chic")} icon={CheckIcon} colors={TONES.solid} />
       </Card>
     </NightPicture>
   );

@@ -19,13 +19,13 @@ export default function HeatPicture() {
   return (
     <NightPicture spots={SPOTS}>
       <Card style={styles.legend}>
-        <Typography variant="strong">{t("onboarding.heat.low")}</Typography>
+        <Typography variant="strong">{t("map.legend.low")}</Typography>
         <View style={styles.ramp}>
           {BANDS.map((band) => (
             <View key={band} style={[styles.band, { backgroundColor: BAND_COLORS[band].fill }]} />
           ))}
         </View>
-        <Typography variant="strong">{t("onboarding.heat.high")}</Typography>
+        <Typography variant="strong">{t("map.legend.high")}</Typography>
       </Card>
     </NightPicture>
   );

@@ -18,10 +18,13 @@ export default function ChipGroup({ label, options, value, onChange, multiple })
               key={option.value}
               role={multiple ? "checkbox" : "radio"}
               aria-checked={chosen}
-              style={[styles.chip, chosen && styles.chosen]}
+              style={[styles.chip, option.count === 0 && styles.unmatched, chosen && styles.chosen]}
               onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
             >
-              <Typography variant="strong" color={chosen ? COLORS.card : COLORS.ink}>
+              <Typography
+                variant="strong"
+                color={chosen ? COLORS.card : option.count === 0 ? COLORS.muted : COLORS.ink}
+              >
                 {option.label}
               </Typography>
               {option.count !== undefined && (
@@ -52,5 +55,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.outline,
     backgroundColor: COLORS.card,
   },
+  unmatched: { borderColor: COLORS.fill },
   chosen: { backgroundColor: COLORS.brandDeep, borderColor: COLORS.brandDeep },
 });

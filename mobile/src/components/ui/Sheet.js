@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
@@ -19,12 +19,26 @@ import Typography from "./Typography";
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const CLOSING_DRAG = 110;
 
-/** A screen that slides up over the last. With `list`, its children do their own scrolling. */
-export default function Sheet({ title, titleVariant = "title", subtitle, footer, list, children }) {
+/**
+ * A screen that slides up over the last, to at most a `share` of its height. A `list` takes all of
+ * that, and does its own scrolling. With `clear`, what lies above it is not dimmed.
+ */
+export default function Sheet({
+  title,
+  titleVariant = "title",
+  subtitle,
+  footer,
+  list,
+  share = 1,
+  clear,
+  children,
+}) {
+  const focused = useIsFocused();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const room = Math.min(height * share, height - insets.top - 20);
   const drop = useSharedValue(height);
   useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);
 
@@ -39,12 +53,16 @@ export default function Sheet({ title, titleVariant = "title", subtitle, footer,
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
   return (
-    <View style={[styles.scrim, { paddingTop: insets.top + 20 }]}>
+    <View style={[styles.screen, !clear && styles.scrim, !focused && styles.covered]}>
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
       <Animated.View
         role="dialog"
         aria-label={title}
-        style={[styles.sheet, list && styles.tall, { paddingBottom: insets.bottom }, slide]}
+        style={[
+          styles.sheet,
+          { [list ? "height" : "maxHeight"]: room, paddingBottom: insets.bottom },
+          slide,
+        ]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.top}>
@@ -74,14 +92,16 @@ export default function Sheet({ title, titleVariant = "title", subtitle, footer,
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: COLORS.scrim },
+  screen: { flex: 1, justifyContent: "flex-end" },
+  scrim: { backgroundColor: COLORS.scrim },
+  // One sheet shows at a time, so that a list does not hide the pin of the venue opened from it.
+  covered: { opacity: 0 },
   sheet: {
-    maxHeight: "100%",
+    flexShrink: 1,
     backgroundColor: COLORS.card,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
-  tall: { height: "70%" },
   top: {
     paddingHorizontal: GUTTER,
     paddingBottom: 10,

@@ -1,12 +1,28 @@
+import { useRef } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { DISABLED_OPACITY } from "../../constants/theme";
 
+// A browser sends its click a moment after the finger lifts.
+const CLICK_FOLLOWS_MS = 400;
+
+/** Does what it offered when the finger landed, even if a list has given it another item since. */
 export default function Tappable({ style, disabled, onPress, ...props }) {
+  const held = useRef(null);
+
+  function press() {
+    const action = performance.now() < held.current?.until ? held.current.onPress : onPress;
+    held.current = null;
+    action();
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      delayPressIn={0}
+      onPressIn={() => (held.current = { onPress, until: Infinity })}
+      onPressOut={() => held.current && (held.current.until = performance.now() + CLICK_FOLLOWS_MS)}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -1,25 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LEAN, OWN_HISTORY, isKnown } from "@nightlife/domain/evidence.js";
-import { entryAt } from "@nightlife/domain/scene/timeline.js";
-import { formatClock } from "@nightlife/domain/time.js";
 import { UserIcon } from "../../constants/icons";
-import { selectStep, selectWheel, useCityStore } from "../../stores/cityStore";
 import { newsText } from "../../utils/evidenceWording";
 import Callout from "../ui/Callout";
 import Typography from "../ui/Typography";
 import CrowdReading from "./CrowdReading";
 import ForecastChart from "./ForecastChart";
 
-export default function VenueCrowd({ table, row }) {
+export default function VenueCrowd({ hours, step, now }) {
   const { t } = useTranslation();
-  const wheel = useCityStore(selectWheel);
-  const step = useCityStore(selectStep);
-  const now = useCityStore((state) => state.minute);
-  const hours = wheel.map((hour) => ({
-    clock: formatClock(hour.start, table.city.timezone),
-    entry: entryAt(table, hour, row),
-  }));
   const present = hours[0].entry;
   const basis = basisOf(hours.map(({ entry }) => entry));
   return (

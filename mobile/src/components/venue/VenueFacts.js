@@ -1,18 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { weekFrom } from "@nightlife/domain/schedule.js";
+import { foldedWeek } from "@nightlife/domain/listedHours.js";
+import { daysText, periodsText } from "../../utils/hoursWording";
+import { joined } from "../../utils/wording";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 
-export default function VenueFacts({ venue, today }) {
+export default function VenueFacts({ venue, weekMinute }) {
   const { t } = useTranslation();
   const traits = ["musicStyles", "clientele"].flatMap((group) =>
     venue[group].map((value) => t(`${group}.${value}`)),
   );
-  const periodsText = (periods) =>
-    periods
-      .map(({ open, close }) => (open === close ? t("venue.allDay") : `${open}–${close}`))
-      .join("\n") || t("levels.closed");
   const line = (name, value, variant = "body") => (
     <View key={name} style={styles.line}>
       <Typography variant={variant}>{name}</Typography>
@@ -37,10 +35,12 @@ export default function VenueFacts({ venue, today }) {
         {venue.openingHours.length === 0 ? (
           <Typography>{t("venue.hoursUnknown")}</Typography>
         ) : (
-          weekFrom(venue.openingHours, today).map(({ weekday, periods }, index) =>
-            index === 0
-              ? line(t("venue.today"), periodsText(periods), "row")
-              : line(t(`weekdays.${weekday}`), periodsText(periods)),
+          foldedWeek(venue.openingHours, weekMinute).map(({ weekdays, periods, tonight }) =>
+            line(
+              joined(daysText(weekdays), tonight && t("venue.tonight")),
+              periodsText(periods, "\n"),
+              tonight ? "row" : "body",
+            ),
           )
         )}
       </View>

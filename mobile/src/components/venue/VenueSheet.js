@@ -1,21 +1,48 @@
+import { useEffect, useRef } from "react";
+import { entryAt } from "@nightlife/domain/scene/timeline.js";
+import { selectHour, selectTable, selectWheel, useCityStore } from "../../stores/cityStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 import { distanceText } from "../../utils/wording";
 import CardList from "../ui/CardList";
 import Sheet from "../ui/Sheet";
 import VenueRow from "./VenueRow";
 
-const keyOf = ({ venue }) => venue.id;
-
-/** The sheet that lists venues, whatever chose them. It takes CardList's states. */
-export default function VenueSheet({ title, subtitle, footer, entries, onPick, ...states }) {
+/**
+ * The sheet that lists venues of the city on screen, at the chosen hour or `atNow`. It takes
+ * CardList's states, and returns to its top when `listKey` changes.
+ */
+export default function VenueSheet({
+  title,
+  subtitle,
+  header,
+  footer,
+  venues,
+  atNow,
+  listKey,
+  onPick,
+  ...states
+}) {
   const position = useLocationStore(selectPosition);
+  const table = useCityStore(selectTable);
+  const hour = useCityStore((state) => (atNow ? selectWheel(state)?.[0] : selectHour(state)));
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey]);
+
   return (
-    <Sheet list title={title} subtitle={subtitle} footer={footer}>
+    <Sheet list share={header ? 1 : 0.7} title={title} subtitle={subtitle} footer={footer}>
+      {header}
       <CardList
-        data={entries}
-        keyExtractor={keyOf}
+        ref={list}
+        data={venues}
         renderItem={({ item }) => (
-          <VenueRow entry={item} place={distanceText(position, item.venue)} onPress={onPick} />
+          <VenueRow
+            entry={entryAt(table, hour, table.rowById.get(item.id))}
+            place={distanceText(position, item)}
+            address={header && item.address}
+            onPress={onPick}
+          />
         )}
         {...states}
       />

@@ -1,7 +1,7 @@
 import * as Haptics from "expo-haptics";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import {
   Easing,
@@ -11,14 +11,13 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { WHEEL_STEPS } from "@nightlife/domain/time.js";
 import { COLORS, RADII } from "../../constants/theme";
-import CityTime from "./CityTime";
-import { LAST_STEP, clampStep, stepsAtOffset } from "./geometry";
+import { DIAL_HEIGHT, LAST_STEP, WHEEL_HEIGHT, clampStep, stepsAtOffset } from "./geometry";
+import NightShape from "./NightShape";
 import WheelHour from "./WheelHour";
 
 const DRAG_PER_STEP = 52;
-// Bars are drawn against the night's peak, but a quiet night must still look low.
-const LOWEST_PEAK = 45;
 const COAST_SECONDS = 0.16;
 const SETTLE = { duration: 320, easing: Easing.out(Easing.cubic) };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -31,10 +30,9 @@ const NUDGES = {
   ArrowDown: -1,
 };
 
-/** `hours` holds a { label, score } per step; `score` is how busy the area in view will be. */
-export default function HourWheel({ hours, step, cityTime, onChange }) {
+/** `hours` holds a { clock, score } per step; `score` is how busy the area in view will be. */
+export default function HourWheel({ hours, step, width, onChange }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const position = useSharedValue(step);
   const grabbedAt = useSharedValue(0);
   const announced = useRef(step);
@@ -65,6 +63,7 @@ export default function HourWheel({ hours, step, cityTime, onChange }) {
     position.set(withTiming(clampStep(Math.round(target)), SETTLE));
   };
   const drag = Gesture.Pan()
+    .withTestId("wheel")
     .activeOffsetX([-6, 6])
     .onStart(() => {
       cancelAnimation(position);
@@ -76,10 +75,13 @@ export default function HourWheel({ hours, step, cityTime, onChange }) {
     .onEnd(({ velocityX }) =>
       settleOn(position.get() - (velocityX * COAST_SECONDS) / DRAG_PER_STEP),
     );
-  const tap = Gesture.Tap().onEnd(({ x }) =>
-    settleOn(position.get() + stepsAtOffset(x - width / 2)),
+  const tap = Gesture.Tap().onEnd(({ x, y }) =>
+    settleOn(
+      y < DIAL_HEIGHT
+        ? position.get() + stepsAtOffset(x - width / 2)
+        : Math.floor((x / width) * WHEEL_STEPS),
+    ),
   );
-  const tallest = Math.max(LOWEST_PEAK, ...hours.map(({ score }) => score));
   const nudge = (name) => name in NUDGES && onChange(clampStep(step + NUDGES[name]));
 
   return (
@@ -92,37 +94,34 @@ export default function HourWheel({ hours, step, cityTime, onChange }) {
         aria-valuemin={0}
         aria-valuemax={LAST_STEP}
         aria-valuenow={step}
-        aria-valuetext={hours[step].label}
+        aria-valuetext={step === 0 ? t("wheel.now") : hours[step].clock}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
         onKeyDown={({ key }) => nudge(key)}
-        style={styles.wheel}
+        style={[styles.wheel, { width }]}
       >
         <View style={styles.window} />
-        <CityTime text={cityTime} position={position} />
-        {hours.map(({ label, score }, index) => (
+        {hours.map(({ clock }, index) => (
           <WheelHour
             key={index}
             index={index}
-            label={label}
-            score={score}
-            fullness={score / tallest}
+            label={index === 0 ? t("wheel.nowShort") : clock}
             position={position}
           />
         ))}
+        <NightShape hours={hours} step={step} width={width} />
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  wheel: { height: 66, alignItems: "center", overflow: "hidden" },
+  wheel: { height: WHEEL_HEIGHT, alignItems: "center", overflow: "hidden" },
   window: {
     position: "absolute",
-    top: 0,
-    bottom: 0,
     width: 84,
-    borderRadius: RADII.field,
+    height: DIAL_HEIGHT,
+    borderRadius: RADII.tile,
     backgroundColor: COLORS.brandTint,
   },
 });

@@ -1,7 +1,10 @@
 import { WHEEL_STEPS } from "@nightlife/domain/time.js";
 
 export const LAST_STEP = WHEEL_STEPS - 1;
-const SPACING = 46;
+export const WHEEL_HEIGHT = 66;
+/** The upper part, where the hours turn. */
+export const DIAL_HEIGHT = 29;
+const SPACING = 44;
 // The chosen hour is drawn large, and pushes its neighbours this much further out.
 const CENTRE_ROOM = 22;
 

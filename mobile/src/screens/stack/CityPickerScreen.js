@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import RowsSkeleton from "../../components/skeletons/RowsSkeleton";
@@ -18,6 +19,12 @@ export default function CityPickerScreen({ navigation }) {
   const cities = useCatalogueStore(selectLiveCities);
   const shownId = useCityStore((state) => state.city?.id);
   const failure = useConnectionStore((state) => state.failure);
+  const [openedOn] = useState(shownId);
+  // A late fix has answered the question.
+  useEffect(() => {
+    if (shownId !== openedOn && navigation.isFocused()) navigation.goBack();
+  }, [shownId, openedOn, navigation]);
+
   const choose = (city) => {
     jumpToCity(city);
     navigation.goBack();

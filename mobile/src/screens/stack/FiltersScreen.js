@@ -1,23 +1,38 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Switch } from "react-native";
-import { FILTER_GROUPS, NO_FILTERS, chipCounts } from "@nightlife/domain/filters.js";
+import {
+  FILTER_GROUPS,
+  NO_FILTERS,
+  chipCounts,
+  isListedAnywhere,
+} from "@nightlife/domain/filters.js";
 import { CLOSED } from "@nightlife/domain/levels.js";
 import ChipGroup from "../../components/ui/ChipGroup";
 import ListRow from "../../components/ui/ListRow";
 import PillButton from "../../components/ui/PillButton";
 import Sheet from "../../components/ui/Sheet";
+import Typography from "../../components/ui/Typography";
 import { ClockIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
-import { frameMatches } from "../../flows/placement";
+import { aimAtMatches } from "../../stores/cameraStore";
 import { selectHour, useCityStore } from "../../stores/cityStore";
-import { usePreferencesStore } from "../../stores/preferencesStore";
+import { applyFilters, usePreferencesStore } from "../../stores/preferencesStore";
 
 export default function FiltersScreen({ navigation }) {
   const { t } = useTranslation();
   const venues = useCityStore((state) => state.venues);
   const hour = useCityStore(selectHour);
-  const [draft, setDraft] = useState(usePreferencesStore.getState().filters);
+  const applied = usePreferencesStore((state) => state.filters);
+  const [draft, setDraft] = useState(applied);
+  // A group with a chosen chip stays open, so that the chip can be cleared.
+  const folded = useMemo(
+    () =>
+      FILTER_GROUPS.filter(
+        (group) => venues && applied[group.key].length === 0 && !isListedAnywhere(group, venues),
+      ),
+    [venues, applied],
+  );
   const counts = useMemo(
     () =>
       venues &&
@@ -29,8 +44,8 @@ export default function FiltersScreen({ navigation }) {
   );
 
   function apply() {
-    usePreferencesStore.setState({ filters: draft });
-    frameMatches({ onlyIfLost: true });
+    applyFilters(draft);
+    aimAtMatches({ onlyIfLost: true });
     navigation.goBack();
   }
 
@@ -61,7 +76,7 @@ export default function FiltersScreen({ navigation }) {
           />
         }
       />
-      {FILTER_GROUPS.map(({ key, field, values }) => (
+      {FILTER_GROUPS.filter((group) => !folded.includes(group)).map(({ key, field, values }) => (
         <ChipGroup
           key={key}
           multiple
@@ -74,6 +89,11 @@ export default function FiltersScreen({ navigation }) {
           value={draft[key]}
           onChange={(chosen) => setDraft({ ...draft, [key]: chosen })}
         />
+      ))}
+      {folded.map(({ key, field }) => (
+        <Typography key={key} variant="caption">
+          {t("filters.unlisted", { group: t(`traitGroups.${field}`) })}
+        </Typography>
       ))}
     </Sheet>
   );

@@ -1,20 +1,18 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { REPORT_RANGE_M, venuesInReportRange } from "@nightlife/domain/limits.js";
-import { entryAt } from "@nightlife/domain/scene/timeline.js";
 import SettingsButton, { isFixedInSettings } from "../../components/venue/SettingsButton";
 import VenueSheet from "../../components/venue/VenueSheet";
 import { MapPinOffIcon } from "../../constants/icons";
 import { startReport } from "../../flows/reporting";
 import { useReporterPosition } from "../../hooks/useReporterPosition";
-import { selectTable, selectWheel, useCityStore } from "../../stores/cityStore";
+import { selectTable, useCityStore } from "../../stores/cityStore";
 import { lengthText } from "../../utils/wording";
 
 /** Every venue that can be reported from here, whatever its score and the filters. */
 export default function ReportNearbyScreen() {
   const { t } = useTranslation();
   const table = useCityStore(selectTable);
-  const wheel = useCityStore(selectWheel);
   const { position, error, retry } = useReporterPosition();
   const venues = useMemo(
     () => table && position && venuesInReportRange(position, table.venues),
@@ -26,7 +24,8 @@ export default function ReportNearbyScreen() {
       title={t("report.where")}
       subtitle={t("report.within", { range })}
       footer={isFixedInSettings(error) && <SettingsButton />}
-      entries={venues?.map(({ id }) => entryAt(table, wheel[0], table.rowById.get(id)))}
+      venues={venues}
+      atNow
       error={error}
       onRetry={retry}
       empty={{

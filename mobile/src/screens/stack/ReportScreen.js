@@ -16,10 +16,11 @@ import { CheckIcon, MapPinIcon } from "../../constants/icons";
 import { BAND_COLORS, COLORS, RADII } from "../../constants/theme";
 import { sendReport } from "../../flows/reporting";
 import { useReporterPosition } from "../../hooks/useReporterPosition";
+import { useVenueNight } from "../../hooks/useVenueNight";
 import { showTab } from "../../lib/navigation";
 import { notify } from "../../lib/notify";
 import { selectIsDemo, useCatalogueStore } from "../../stores/catalogueStore";
-import { chooseStep, selectListed, useCityStore } from "../../stores/cityStore";
+import { chooseStep } from "../../stores/cityStore";
 import { useLocationStore } from "../../stores/locationStore";
 import { levelText, sourceText } from "../../utils/evidenceWording";
 import { failureText } from "../../utils/failureText";
@@ -28,8 +29,7 @@ import { joined } from "../../utils/wording";
 export default function ReportScreen({ navigation, route }) {
   const { endsOnMap } = route.params;
   // The listed one, in case a curator has moved its pin since the sheet opened.
-  const venue =
-    useCityStore((state) => selectListed(state, route.params.venue.id)) ?? route.params.venue;
+  const { venue, hours } = useVenueNight(route.params.venue);
   const { t } = useTranslation();
   const [level, setLevel] = useState(null);
   const demo = useCatalogueStore(selectIsDemo);
@@ -59,6 +59,14 @@ export default function ReportScreen({ navigation, route }) {
   function standHere() {
     useLocationStore.setState({ standIn: { lat: venue.lat, lon: venue.lon } });
     reset();
+  }
+
+  if (hours === null) {
+    return (
+      <Sheet title={venue.name} titleVariant="name">
+        <Callout text={t("venue.unlisted")} />
+      </Sheet>
+    );
   }
 
   const footer = (

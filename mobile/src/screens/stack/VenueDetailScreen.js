@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { weekdayOf } from "@nightlife/domain/time.js";
+import { weekMinuteOf } from "@nightlife/domain/time.js";
 import StaleBanner from "../../components/shell/StaleBanner";
 import RowsSkeleton from "../../components/skeletons/RowsSkeleton";
 import Callout from "../../components/ui/Callout";
@@ -9,40 +9,45 @@ import RoundButton from "../../components/ui/RoundButton";
 import Sheet from "../../components/ui/Sheet";
 import VenueCrowd from "../../components/venue/VenueCrowd";
 import VenueFacts from "../../components/venue/VenueFacts";
-import { HeartIcon, MessageSquareIcon, NavigationIcon } from "../../constants/icons";
-import { COLORS } from "../../constants/theme";
+import { HeartIcon, MapPinIcon, MessageSquareIcon, NavigationIcon } from "../../constants/icons";
+import { COLORS, MAP_SHEET_SHARE } from "../../constants/theme";
 import { asMember } from "../../flows/account";
 import { setFavourite } from "../../flows/favourites";
 import { startReport } from "../../flows/reporting";
+import { showVenueOnMap } from "../../flows/venues";
 import { useFavourites } from "../../hooks/useFavourites";
+import { useVenueNight } from "../../hooks/useVenueNight";
 import { openDirections } from "../../lib/directions";
 import { openScreen } from "../../lib/navigation";
 import { notify } from "../../lib/notify";
 import { liveCityById } from "../../stores/catalogueStore";
-import { selectTable, useCityStore } from "../../stores/cityStore";
-import { useConnectionStore } from "../../stores/connectionStore";
+import { useCityStore } from "../../stores/cityStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 import { failureText } from "../../utils/failureText";
+import { doorText } from "../../utils/hoursWording";
 import { distanceText, joined } from "../../utils/wording";
 
 export default function VenueDetailScreen({ route }) {
   const { t } = useTranslation();
-  const table = useCityStore(selectTable);
-  const minute = useCityStore((state) => state.minute);
-  const failure = useConnectionStore((state) => state.failure);
+  const { onMap } = route.params;
+  const { venue, hours, step, failure } = useVenueNight(route.params.venue);
+  const now = useCityStore((state) => state.minute);
   const position = useLocationStore(selectPosition);
   const { favourites } = useFavourites(true);
-  const row = table?.rowById.get(route.params.venue.id);
-  const venue = table?.venues[row] ?? route.params.venue;
+  const unlisted = hours === null;
   const saved = Boolean(favourites?.items.some((item) => item.venue.id === venue.id));
 
   const footer = (
     <>
-      <PillButton
-        label={t("report.title")}
-        style={styles.grow}
-        onPress={() => startReport(venue)}
-      />
+      {unlisted ? (
+        <Callout text={t("venue.unlisted")} style={styles.grow} />
+      ) : (
+        <PillButton
+          label={t("report.title")}
+          style={styles.grow}
+          onPress={() => startReport(venue)}
+        />
+      )}
       <RoundButton
         icon={HeartIcon}
         label={t(saved ? "favourites.forget" : "favourites.save")}
@@ -61,20 +66,31 @@ export default function VenueDetailScreen({ route }) {
     <Sheet
       title={venue.name}
       titleVariant="name"
-      subtitle={joined(t(`kind.${venue.kind}`), distanceText(position, venue))}
+      subtitle={joined(
+        hours && doorText(hours[0].entry),
+        t(`kind.${venue.kind}`),
+        distanceText(position, venue),
+      )}
       footer={footer}
+      share={onMap ? MAP_SHEET_SHARE : 1}
+      clear={onMap}
     >
       <StaleBanner />
-      {!table && (failure ? <Callout text={failureText(failure)} /> : <RowsSkeleton across />)}
-      {table &&
-        (row === undefined ? (
-          <Callout text={t("venue.unlisted")} />
-        ) : (
-          <VenueCrowd table={table} row={row} />
-        ))}
+      {hours === undefined &&
+        (failure ? <Callout text={failureText(failure)} /> : <RowsSkeleton across />)}
+      {hours && <VenueCrowd hours={hours} step={step} now={now} />}
+      {!onMap && !unlisted && (
+        <PillButton
+          compact
+          tone="brand"
+          icon={MapPinIcon}
+          label={t("venue.showOnMap")}
+          onPress={() => showVenueOnMap(venue)}
+        />
+      )}
       <VenueFacts
         venue={venue}
-        today={weekdayOf(minute, liveCityById(venue.cityId)?.timezone ?? "UTC")}
+        weekMinute={weekMinuteOf(now, liveCityById(venue.cityId)?.timezone ?? "UTC")}
       />
       <PillButton
         compact

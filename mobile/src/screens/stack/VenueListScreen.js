@@ -1,24 +1,30 @@
 import { useTranslation } from "react-i18next";
-import { entryAt } from "@nightlife/domain/scene/timeline.js";
+import { formatClock } from "@nightlife/domain/time.js";
 import VenueSheet from "../../components/venue/VenueSheet";
 import { MapPinOffIcon } from "../../constants/icons";
 import { openVenue } from "../../flows/venues";
-import { selectHour, selectTable, useCityStore } from "../../stores/cityStore";
+import { selectHour, selectStep, selectTable, useCityStore } from "../../stores/cityStore";
+import { joined } from "../../utils/wording";
 
-/** The venues of a cluster that no zoom can split. */
+/** The venues that a tap could mean, the busiest first; or all in view, already `ranked`. */
 export default function VenueListScreen({ route }) {
+  const { ids, ranked } = route.params;
   const { t } = useTranslation();
   const table = useCityStore(selectTable);
   const hour = useCityStore(selectHour);
-  const entries = route.params.ids
-    .map((id) => table?.rowById.get(id))
-    .filter((row) => row !== undefined)
-    .map((row) => entryAt(table, hour, row))
-    .sort((a, b) => b.reading - a.reading);
+  const ahead = useCityStore((state) => selectStep(state) > 0);
+  const rows = ids.map((id) => table?.rowById.get(id)).filter((row) => row !== undefined);
+  if (!ranked)
+    rows.sort((a, b) => hour.grades[b] - hour.grades[a] || hour.readings[b] - hour.readings[a]);
+  const count = t("map.venues", { count: rows.length });
   return (
     <VenueSheet
-      title={t("map.venues", { count: entries.length })}
-      entries={entries}
+      title={ranked ? t("map.busiest") : count}
+      subtitle={joined(
+        ahead ? formatClock(hour.start, table.city.timezone) : t("wheel.now"),
+        ranked && count,
+      )}
+      venues={rows.map((row) => table.venues[row])}
       empty={{ icon: MapPinOffIcon, title: t("venue.unlisted") }}
       onPick={openVenue}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { NO_EVIDENCE } from "@nightlife/domain/evidence.js";
 import { evidenceOfFavourite } from "@nightlife/domain/favourite.js";
 import { entryAt } from "@nightlife/domain/scene/timeline.js";
+import { scheduleOf } from "@nightlife/domain/schedule.js";
 import { hourStartOf } from "@nightlife/domain/time.js";
 import Card from "../../components/ui/Card";
 import CardList from "../../components/ui/CardList";
@@ -12,13 +13,13 @@ import PillButton from "../../components/ui/PillButton";
 import VenueRow from "../../components/venue/VenueRow";
 import { HeartIcon } from "../../constants/icons";
 import { setFavourite } from "../../flows/favourites";
-import { showVenueOnMap } from "../../flows/placement";
-import { openVenue } from "../../flows/venues";
 import { useFavourites } from "../../hooks/useFavourites";
-import { showTab } from "../../lib/navigation";
+import { openScreen, showTab } from "../../lib/navigation";
 import { liveCityById } from "../../stores/catalogueStore";
 import { selectTable, selectWheel, useCityStore } from "../../stores/cityStore";
 import { cityName } from "../../utils/wording";
+
+const openSheet = (venue) => openScreen("VenueDetail", { venue });
 
 export default function FavouritesScreen() {
   const { t } = useTranslation();
@@ -51,23 +52,18 @@ export default function FavouritesScreen() {
         <VenueRow
           entry={entryAt(table, wheel[0], row)}
           place={cityName(city)}
-          onPress={openVenue}
+          onPress={openSheet}
         />
       );
     }
     // Another city's level comes with the list, and holds only for the hour it was fetched in.
     const current = city && favourites.fetchedAt >= hourStartOf(minute, city.timezone);
-    const visit = () => {
-      showVenueOnMap(venue);
-      showTab("Map");
-      openVenue(venue);
-    };
     const evidence = current ? evidenceOfFavourite(item) : NO_EVIDENCE;
     return (
       <VenueRow
-        entry={{ venue, hoursAssumed: venue.openingHours.length === 0, ...evidence }}
+        entry={{ venue, schedule: scheduleOf(venue, city ?? {}), ...evidence }}
         place={city && cityName(city)}
-        onPress={visit}
+        onPress={openSheet}
       />
     );
   }

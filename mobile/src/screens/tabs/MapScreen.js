@@ -1,23 +1,21 @@
-import { useCallback, useEffect, useState } from "react";
-
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { cityAt } from "@nightlife/domain/geo.js";
-import { cameraIntoCluster } from "@nightlife/domain/scene/camera.js";
-import { formatClock } from "@nightlife/domain/time.js";
+import { citiesInView } from "@nightlife/domain/scene/camera.js";
 import BusiestStrip from "../../components/map/BusiestStrip";
 import MapCanvas from "../../components/map/MapCanvas";
 import MapControls from "../../components/map/MapControls";
 import MapNotice from "../../components/map/MapNotice";
 import RowsSkeleton from "../../components/skeletons/RowsSkeleton";
 import CityWheel from "../../components/wheel/CityWheel";
+import { WHEEL_HEIGHT } from "../../components/wheel/geometry";
 import { COLORS, GUTTER, MAP_COLORS, RADII } from "../../constants/theme";
-import { openVenue } from "../../flows/venues";
+import { useCameraAim } from "../../hooks/useCameraAim";
 import { useMapNotice } from "../../hooks/useMapNotice";
+import { useMapPresses } from "../../hooks/useMapPresses";
 import { useScene } from "../../hooks/useScene";
-import { openScreen } from "../../lib/navigation";
-import { followMap, moveCamera, useCameraStore } from "../../stores/cameraStore";
+import { followMap, useCameraStore } from "../../stores/cameraStore";
 import { selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
-import { selectTable, useCityStore } from "../../stores/cityStore";
+import { useCityStore } from "../../stores/cityStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 
 export default function MapScreen({ navigation }) {
@@ -27,39 +25,33 @@ export default function MapScreen({ navigation }) {
   const move = useCameraStore((state) => state.move);
   const cities = useCatalogueStore(selectLiveCities);
   const position = useLocationStore(selectPosition);
+  const pretending = useLocationStore((state) => state.standIn !== null);
   const searched = useLocationStore((state) => state.searched);
-  const view = useScene(size, position);
-  const { wheel, camera, scene, areaScores } = view;
-  const cityInView = camera && cityAt(camera, cities);
+  const shown = useScene(size, position);
+  const { view, wheel, hour, frame, scene, areaScores } = shown;
+
+  const inView = view ? citiesInView(view, cities) : [];
+  const isCityInView = inView.some(({ id }) => id === city?.id);
   const needsCity = !city && searched && cities.length > 0;
-  const notice = useMapNotice({ ...view, city, cityInView, needsCity });
+  const notice = useMapNotice({
+    ...shown,
+    city,
+    cityInView: isCityInView ? city : inView[0],
+    needsCity,
+  });
+  const { pressPin, pressCluster, listAll } = useMapPresses(shown);
+  useCameraAim({ ...shown, isCityInView });
 
   useEffect(() => {
     if (needsCity) navigation.navigate("CityPicker");
   }, [needsCity, navigation]);
 
-  const openCluster = useCallback(
-    (rows) => {
-      const table = selectTable(useCityStore.getState());
-      const closer = cameraIntoCluster(table, rows, {
-        ...useCameraStore.getState().camera,
-        ...size,
-      });
-      if (closer) moveCamera(closer);
-      else if (rows.length === 1) openVenue(table.venues[rows[0]]);
-      else openScreen("VenueList", { ids: Array.from(rows, (row) => table.venues[row].id) });
-    },
-    [size],
-  );
-
-  const peakStep = areaScores?.indexOf(Math.max(...areaScores));
-  const peak = peakStep > 0 ? formatClock(wheel[peakStep].start, city.timezone) : null;
   const measure = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setSize({ width: layout.width, height: layout.height });
 
   return (
     <View style={styles.screen}>
-      <View style={styles.map} onLayout={measure}>
+      <View testID="map-frame" style={styles.map} onLayout={measure}>
         {move && size && (
           <MapCanvas
             scene={scene}
@@ -67,14 +59,15 @@ export default function MapScreen({ navigation }) {
             move={move}
             size={size}
             userPosition={position}
+            pretending={pretending}
             onCameraChange={followMap}
-            onPinPress={openVenue}
-            onClusterPress={openCluster}
+            onPinPress={pressPin}
+            onClusterPress={pressCluster}
           />
         )}
         <MapControls
-          city={cityInView && city}
-          hasVenues={view.frame?.selection.table.venues.length > 0}
+          city={isCityInView ? city : null}
+          hasVenues={frame?.selection.table.venues.length > 0}
           nothingLive={scene?.inViewCount > 0 && !scene.hasLive}
         />
       </View>
@@ -84,10 +77,11 @@ export default function MapScreen({ navigation }) {
           {!notice && scene && (
             <BusiestStrip
               busiest={scene.busiest}
+              assumedClosedCount={scene.assumedClosedCount}
               position={position}
-              peak={peak}
-              camera={camera}
-              hourStart={view.hour.start}
+              view={view}
+              hourStart={hour.start}
+              onListAll={listAll}
             />
           )}
           {!notice && !scene && (
@@ -97,7 +91,7 @@ export default function MapScreen({ navigation }) {
           )}
         </View>
         <View style={styles.wheel}>
-          {areaScores && <CityWheel wheel={wheel} areaScores={areaScores} zone={city.timezone} />}
+          {areaScores && <CityWheel city={city} wheel={wheel} areaScores={areaScores} />}
         </View>
       </View>
     </View>
@@ -117,5 +111,5 @@ const styles = StyleSheet.create({
   },
   summary: { minHeight: 78, justifyContent: "center" },
   loading: { paddingLeft: GUTTER },
-  wheel: { height: 66 },
+  wheel: { height: WHEEL_HEIGHT },
 });

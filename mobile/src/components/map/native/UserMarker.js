@@ -1,21 +1,23 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import UserDot from "../UserDot";
-import ViewMarker from "./ViewMarker";
+import NameTag, { TAG_ANCHORS } from "../NameTag";
+import UserDot, { USER_DOT_RADIUS } from "../UserDot";
+import ViewMarker, { CENTRED } from "./ViewMarker";
 
-const CENTRED = { x: 0.5, y: 0.5 };
-
-function UserMarker({ position }) {
+function UserMarker({ position, pretending }) {
   const { t } = useTranslation();
+  const label = t(pretending ? "map.pretend" : "map.you");
   return (
-    <ViewMarker
-      point={position}
-      anchor={CENTRED}
-      tappable={false}
-      accessibilityLabel={t("map.you")}
-    >
-      <UserDot />
-    </ViewMarker>
+    <>
+      <ViewMarker point={position} anchor={CENTRED} tappable={false} accessibilityLabel={label}>
+        <UserDot />
+      </ViewMarker>
+      {pretending && (
+        <ViewMarker key={label} point={position} anchor={TAG_ANCHORS.below} tappable={false}>
+          <NameTag text={label} side="below" gap={USER_DOT_RADIUS} />
+        </ViewMarker>
+      )}
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import { BAND_COLORS, DISABLED_OPACITY } from "../../../constants/theme";
 import ClusterBubble from "../ClusterBubble";
 import NewsMark from "../NewsMark";
 import PinShape from "./PinShape";
-import SketchMarker from "./SketchMarker";
+import SketchMarker, { LAYERS } from "./SketchMarker";
 
 const BARE = {
   display: "block",
@@ -14,16 +14,20 @@ const BARE = {
   cursor: "pointer",
   pointerEvents: "auto",
 };
-const LAYERS = { unconfirmed: 1, live: 2 };
 
 /** A pin or, with a `count`, a cluster. The map handles its click, knowing it by `markerKey`. */
-function MarkerButton({ map, markerKey, lat, lon, reading, count, open, mark, label }) {
+function MarkerButton({ map, markerKey, lat, lon, reading, count, open, mark, chosen, label }) {
   const band = count ? undefined : bandOf(reading);
   const opacity = band === "closed" && !mark ? DISABLED_OPACITY : 1;
   const pin = () =>
     mark ? <NewsMark mark={mark} reading={reading} /> : <PinShape color={BAND_COLORS[band].fill} />;
   return (
-    <SketchMarker map={map} lat={lat} lon={lon} layer={LAYERS[mark]}>
+    <SketchMarker
+      map={map}
+      lat={lat}
+      lon={lon}
+      layer={LAYERS[chosen ? "chosen" : (mark ?? "plain")]}
+    >
       <button
         type="button"
         aria-label={label}

@@ -1,6 +1,7 @@
+import { PIN_SIZES } from "@nightlife/domain/scene/pinBoxes.js";
 import { COLORS } from "../../../constants/theme";
 
-export default function PinShape({ color, width = 22 }) {
+export default function PinShape({ color, width = PIN_SIZES.plain.width }) {
   return (
     <svg width={width} viewBox="0 0 22 30" display="block" aria-hidden>
       <path

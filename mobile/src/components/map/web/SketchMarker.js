@@ -3,6 +3,8 @@ import { useEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { pointOfLngLat } from "./useSketchMap";
 
+export const LAYERS = { name: 0, plain: 1, unconfirmed: 2, live: 3, chosenName: 4, chosen: 5 };
+
 export default function SketchMarker({
   map,
   lat,
