@@ -13,10 +13,11 @@ import { Faults } from "./faults.js";
 import { favouriteRoutes } from "./favourites/routes.js";
 import { feedbackRoutes } from "./feedback/routes.js";
 import { startHousekeeping } from "./housekeeping.js";
-import { healthRoutes } from "./http/health.js";
 import { guardRoutes } from "./http/access.js";
 import { answerError, answerUnreadable } from "./http/errors.js";
+import { healthRoutes } from "./http/health.js";
 import { previewRoutes } from "./http/preview.js";
+import { createWriter } from "./http/writes.js";
 import { liveRoutes } from "./live/routes.js";
 import { notFound } from "./refusal.js";
 import { reportRoutes } from "./reports/routes.js";
@@ -64,7 +65,15 @@ export async function buildApp({ db, clock, settings, demo = null, logger = fals
   const housekeeping = await startHousekeeping({ db, clock, faults });
   app.decorate("directory", directory).decorate("housekeeping", housekeeping);
   app.addHook("onClose", () => Promise.all([directory.stop(), housekeeping.stop()]));
-  const services = { db, clock, settings, demo, directory, faults };
+  const services = {
+    db,
+    clock,
+    settings,
+    demo,
+    directory,
+    faults,
+    write: createWriter({ db, clock }),
+  };
 
   await app.register(swagger, {
     transform: jsonSchemaTransform,

@@ -22,6 +22,7 @@ async function eraseExpired(db, now) {
     .where("reporterLat", "is not", null)
     .where("reportedAt", "<=", now - DAY_MS)
     .execute();
-  await db.deleteFrom("sessions").where("expiresAt", "<=", now).execute();
-  await db.deleteFrom("attempts").where("expiresAt", "<=", now).execute();
+  for (const table of ["sessions", "attempts", "receipts"]) {
+    await db.deleteFrom(table).where("expiresAt", "<=", now).execute();
+  }
 }

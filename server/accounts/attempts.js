@@ -1,8 +1,8 @@
 // Attempts are counted in the database, so that the limits hold across servers and restarts.
 import ipaddr from "ipaddr.js";
 import { MINUTE_MS } from "#domain/time.js";
+import { sha256 } from "../db/ids.js";
 import { Refusal } from "../refusal.js";
-import { sha256 } from "./sessions.js";
 
 const FAILURES_PER_ACCOUNT = 10;
 const ACCOUNT_WINDOW_MS = 15 * MINUTE_MS;

@@ -11,7 +11,7 @@ import { checkCredentials, deleteUser, registerUser, setLocale } from "./users.j
 const session = records.answer({ token: z.string(), user: records.user });
 const profile = records.answer({ user: records.user, voteCityId: id.nullable() });
 
-export function accountRoutes(app, { db, clock, settings, directory }) {
+export function accountRoutes(app, { db, clock, settings, directory, write }) {
   const signInBy = (findUser) => async (request) => {
     await countAddressAttempt(db, request.ip, settings.authAttemptsPerMinute, clock.now());
     const user = await findUser(db, request.body, clock.now());
@@ -37,8 +37,8 @@ export function accountRoutes(app, { db, clock, settings, directory }) {
   app.post(
     "/auth/logout",
     forMembers("End this session", { response: records.nothing }),
-    async ({ token }, reply) => {
-      await closeSession(db, token);
+    async (request, reply) => {
+      await write(request, (trx) => closeSession(trx, request.token));
       return reply.code(204).send();
     },
   );
@@ -50,8 +50,9 @@ export function accountRoutes(app, { db, clock, settings, directory }) {
   app.patch(
     "/me",
     forMembers("Change the caller's language", { body: profileInput, response: profile }),
-    async ({ user, body }) => {
-      await setLocale(db, user.id, body.locale);
+    async (request) => {
+      const { user, body } = request;
+      await write(request, (trx) => setLocale(trx, user.id, body.locale));
       return profileOf({ ...user, locale: body.locale });
     },
   );
@@ -59,8 +60,8 @@ export function accountRoutes(app, { db, clock, settings, directory }) {
   app.delete(
     "/me",
     forMembers("Delete the caller's account", { response: records.nothing }),
-    async ({ user }, reply) => {
-      await directory.show(deleteUser(db, user));
+    async (request, reply) => {
+      await directory.show(write(request, (trx) => deleteUser(trx, request.user)));
       return reply.code(204).send();
     },
   );

@@ -1,10 +1,9 @@
-import { createHash, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import { DAY_MS } from "#domain/time.js";
-import { asUser } from "./asUser.js";
+import { sha256 } from "../db/ids.js";
+import { asUser } from "../db/transactions.js";
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
-
-export const sha256 = (text) => createHash("sha256").update(text).digest("base64url");
 
 export async function openSession(db, userId, now) {
   const token = randomBytes(32).toString("base64url");

@@ -3,7 +3,6 @@ import { randomId } from "../db/ids.js";
 import { Refusal } from "../refusal.js";
 import { anonymiseReports } from "../reports/queries.js";
 import { moveVote } from "../votes/queries.js";
-import { asUser } from "./asUser.js";
 import { countAccountAttempt, forgetAccountAttempts } from "./attempts.js";
 
 // Keyboards encode an accented letter in either of two ways.
@@ -56,11 +55,9 @@ export function setRole(db, email, role) {
 }
 
 /** Sessions, favourites, proposals and feedback go with the user's row. */
-export function deleteUser(db, { id, email }) {
-  return asUser(db, id, async (trx) => {
-    await moveVote(trx, id, null);
-    await anonymiseReports(trx, id);
-    await forgetAccountAttempts(trx, email);
-    await trx.deleteFrom("users").where("id", "=", id).execute();
-  });
+export async function deleteUser(trx, { id, email }) {
+  await moveVote(trx, id, null);
+  await anonymiseReports(trx, id);
+  await forgetAccountAttempts(trx, email);
+  await trx.deleteFrom("users").where("id", "=", id).execute();
 }

@@ -48,17 +48,13 @@ export async function createCandidate(db, { name, country }) {
   return cityOfRow((await insert(slug)) ?? (await insert(`${slug}-${randomId()}`)));
 }
 
-export function updateCandidate(db, id, changes) {
-  return db
-    .transaction()
-    .execute(async (trx) => cityOfRow(await changeCandidate(trx, id, changes)));
+export async function updateCandidate(trx, id, changes) {
+  return cityOfRow(await changeCandidate(trx, id, changes));
 }
 
-export function removeCandidate(db, id) {
-  return db.transaction().execute(async (trx) => {
-    await changeCandidate(trx, id, {});
-    await trx.deleteFrom("cities").where("id", "=", id).execute();
-  });
+export async function removeCandidate(trx, id) {
+  await changeCandidate(trx, id, {});
+  await trx.deleteFrom("cities").where("id", "=", id).execute();
 }
 
 export function launchCity(db, id, place) {

@@ -13,7 +13,7 @@ const catalogue = answer({
   cities: z.array(city),
 });
 
-export function cityRoutes(app, { db, clock, demo, directory }) {
+export function cityRoutes(app, { clock, demo, directory, write }) {
   app.get(
     "/cities",
     forGuests("List live and candidate cities", { response: catalogue }),
@@ -29,8 +29,10 @@ export function cityRoutes(app, { db, clock, demo, directory }) {
   app.post(
     "/curator/cities",
     forCurators("Add a candidate city", { body: candidateInput, response: answer({ city }, 201) }),
-    async ({ body }, reply) => {
-      const created = await directory.show(createCandidate(db, body));
+    async (request, reply) => {
+      const created = await directory.show(
+        write(request, (trx) => createCandidate(trx, request.body)),
+      );
       reply.code(201);
       return { city: created };
     },
@@ -43,16 +45,18 @@ export function cityRoutes(app, { db, clock, demo, directory }) {
       body: candidateInput.partial(),
       response: answer({ city }),
     }),
-    async ({ params, body }) => ({
-      city: await directory.show(updateCandidate(db, params.id, body)),
+    async (request) => ({
+      city: await directory.show(
+        write(request, (trx) => updateCandidate(trx, request.params.id, request.body)),
+      ),
     }),
   );
 
   app.delete(
     "/curator/cities/:id",
     forCurators("Remove a candidate city and free its votes", { params: byId, response: nothing }),
-    async ({ params }, reply) => {
-      await directory.show(removeCandidate(db, params.id));
+    async (request, reply) => {
+      await directory.show(write(request, (trx) => removeCandidate(trx, request.params.id)));
       return reply.code(204).send();
     },
   );

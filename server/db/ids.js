@@ -1,3 +1,5 @@
-import { randomBytes } from "node:crypto";
+import { createHash, randomBytes } from "node:crypto";
 
 export const randomId = () => randomBytes(9).toString("base64url");
+
+export const sha256 = (text) => createHash("sha256").update(text).digest("base64url");

@@ -2,11 +2,13 @@ import { Migrator, SqliteAdapter, sql } from "kysely";
 import * as core from "./migrations/001-core.js";
 import * as addresses from "./migrations/002-addresses.js";
 import * as revisions from "./migrations/003-revisions.js";
+import * as receipts from "./migrations/004-receipts.js";
 
 export const MIGRATIONS = {
   "001-core": core,
   "002-addresses": addresses,
   "003-revisions": revisions,
+  "004-receipts": receipts,
 };
 
 export async function migrate(db) {

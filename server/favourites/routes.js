@@ -2,11 +2,9 @@ import { z } from "zod";
 import { GRADE_NAMES, NO_EVIDENCE } from "#domain/evidence.js";
 import { favouriteOfEvidence } from "#domain/favourite.js";
 import { id } from "#domain/inputs.js";
-import { asUser } from "../accounts/asUser.js";
 import { forMembers } from "../http/access.js";
 import * as records from "../http/records.js";
-import { readVenueRow } from "../venues/queries.js";
-import { venueOfRow } from "../venues/rows.js";
+import { forgetFavourite, readFavourites, saveFavourite } from "./queries.js";
 
 const params = z.object({ venueId: id });
 
@@ -19,37 +17,25 @@ const favourite = z.object({
   lean: z.int(),
 });
 
-export function favouriteRoutes(app, { db, clock, directory }) {
+export function favouriteRoutes(app, { db, clock, directory, write }) {
   app.get(
     "/favourites",
     forMembers("List the caller's favourites, newest first", {
       response: records.answer({ favourites: z.array(favourite) }),
     }),
     async ({ user }) => {
-      const rows = await db
-        .selectFrom("favourites")
-        .innerJoin("venues", "venues.id", "favourites.venueId")
-        .selectAll("venues")
-        .where("userId", "=", user.id)
-        .orderBy("favourites.createdAt", "desc")
-        .orderBy("venues.number", "desc")
-        .execute();
-      return { favourites: await Promise.all(rows.map(venueOfRow).map(withScore)) };
+      const venues = await readFavourites(db, user.id);
+      return { favourites: await Promise.all(venues.map(withScore)) };
     },
   );
 
   app.put(
     "/favourites/:venueId",
     forMembers("Save a venue", { params, response: records.nothing }),
-    async ({ user, params: { venueId } }, reply) => {
-      await asUser(db, user.id, async (trx) => {
-        await readVenueRow(trx, venueId);
-        await trx
-          .insertInto("favourites")
-          .values({ userId: user.id, venueId, createdAt: clock.now() })
-          .onConflict((conflict) => conflict.doNothing())
-          .execute();
-      });
+    async (request, reply) => {
+      await write(request, (trx) =>
+        saveFavourite(trx, request.user.id, request.params.venueId, clock.now()),
+      );
       return reply.code(204).send();
     },
   );
@@ -57,12 +43,8 @@ export function favouriteRoutes(app, { db, clock, directory }) {
   app.delete(
     "/favourites/:venueId",
     forMembers("Forget a venue", { params, response: records.nothing }),
-    async ({ user, params: { venueId } }, reply) => {
-      await db
-        .deleteFrom("favourites")
-        .where("userId", "=", user.id)
-        .where("venueId", "=", venueId)
-        .execute();
+    async (request, reply) => {
+      await write(request, (trx) => forgetFavourite(trx, request.user.id, request.params.venueId));
       return reply.code(204).send();
     },
   );

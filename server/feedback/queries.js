@@ -1,5 +1,4 @@
 import { FEEDBACK_PER_DAY } from "#domain/limits.js";
-import { asUser } from "../accounts/asUser.js";
 import { requireRoomToday } from "../accounts/dailyLimit.js";
 import { randomId } from "../db/ids.js";
 import { readPage, withIsoCreatedAt } from "../http/paging.js";
@@ -8,17 +7,15 @@ import { readVenueRow } from "../venues/queries.js";
 
 const DAILY_LIMIT = { table: "feedback", limit: FEEDBACK_PER_DAY, code: "too_many_requests" };
 
-export function storeFeedback(db, userId, { category, text, venueId = null }, now) {
-  return asUser(db, userId, async (trx) => {
-    if (venueId) await readVenueRow(trx, venueId);
-    await requireRoomToday(trx, DAILY_LIMIT, userId, now);
-    const id = randomId();
-    await trx
-      .insertInto("feedback")
-      .values({ id, userId, category, text, venueId, status: "open", createdAt: now })
-      .execute();
-    return readOne(trx, id);
-  });
+export async function storeFeedback(trx, userId, { category, text, venueId = null }, now) {
+  if (venueId) await readVenueRow(trx, venueId);
+  await requireRoomToday(trx, DAILY_LIMIT, userId, now);
+  const id = randomId();
+  await trx
+    .insertInto("feedback")
+    .values({ id, userId, category, text, venueId, status: "open", createdAt: now })
+    .execute();
+  return readOne(trx, id);
 }
 
 /** A page of one user's feedback or, with no `userId`, of everyone's. */

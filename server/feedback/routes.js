@@ -15,12 +15,14 @@ const paged = {
   response: answer({ feedback: z.array(feedback), nextCursor }),
 };
 
-export function feedbackRoutes(app, { db, clock }) {
+export function feedbackRoutes(app, { db, clock, write }) {
   app.post(
     "/feedback",
     forMembers("Send feedback", { body: feedbackInput, response: answer({ feedback }, 201) }),
-    async ({ user, body }, reply) => {
-      const stored = await storeFeedback(db, user.id, body, clock.now());
+    async (request, reply) => {
+      const stored = await write(request, (trx) =>
+        storeFeedback(trx, request.user.id, request.body, clock.now()),
+      );
       reply.code(201);
       return { feedback: stored };
     },
@@ -33,8 +35,8 @@ export function feedbackRoutes(app, { db, clock }) {
   app.delete(
     "/feedback/:id",
     forMembers("Delete the caller's open feedback", { params: byId, response: nothing }),
-    async ({ user, params }, reply) => {
-      await deleteOpenFeedback(db, user.id, params.id);
+    async (request, reply) => {
+      await write(request, (trx) => deleteOpenFeedback(trx, request.user.id, request.params.id));
       return reply.code(204).send();
     },
   );
@@ -50,6 +52,10 @@ export function feedbackRoutes(app, { db, clock }) {
       body: feedback.pick({ status: true }),
       response: answer({ feedback }),
     }),
-    async ({ params, body }) => ({ feedback: await setFeedbackStatus(db, params.id, body.status) }),
+    async (request) => ({
+      feedback: await write(request, (trx) =>
+        setFeedbackStatus(trx, request.params.id, request.body.status),
+      ),
+    }),
   );
 }

@@ -1,6 +1,7 @@
 import { userOfToken } from "../accounts/sessions.js";
 import { Refusal } from "../refusal.js";
 import { refusal } from "./records.js";
+import { retryHeaders } from "./writes.js";
 
 const ACCESS_LEVELS = ["guest", "member", "curator"];
 
@@ -28,6 +29,7 @@ export function guardRoutes(app, { db, clock }) {
     };
     if (access === "guest") return;
     route.onRequest = identify;
+    if (route.method === "POST") route.schema.headers = retryHeaders;
     route.schema.security = [{ session: [] }];
   });
 }

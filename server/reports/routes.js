@@ -4,22 +4,25 @@ import { venueScore } from "../http/records.js";
 import { Refusal } from "../refusal.js";
 import { storeReport } from "./queries.js";
 
-export function reportRoutes(app, { db, clock, directory }) {
+export function reportRoutes(app, { clock, directory, write }) {
   app.post(
     "/reports",
     forMembers("Report how crowded a venue is", {
       body: reportInput,
       response: { 201: venueScore },
     }),
-    async ({ user, body }, reply) => {
+    async (request, reply) => {
+      const { user, body } = request;
       // Looked for first, so that no report is stored and then refused.
       const map = await directory.mapWith(body.venueId);
       if (!map) throw new Refusal("database_unavailable");
-      await storeReport(db, clock, user.id, body);
+      const score = await write(request, async (trx) =>
+        map.model.scoreFrom(body.venueId, await storeReport(trx, clock, user.id, body)),
+      );
       // The report stands even if the database now goes away; the next poll will show it.
       await map.follower.followReports().catch(() => {});
       reply.code(201);
-      return map.model.scoreOf(body.venueId);
+      return score;
     },
   );
 }

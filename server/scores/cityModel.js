@@ -88,9 +88,13 @@ export class CityModel extends EventEmitter {
     );
   }
 
-  /** The present hour's score, as events and a report's answer give it. */
-  scoreOf(venueId) {
-    const { live, unconfirmed } = this.#board.newsOf(venueId);
+  /** What a venue will score once these reports of it have been read. */
+  scoreFrom(venueId, reports) {
+    this.keepTime();
+    return this.#scoreOf(venueId, this.#board.newsFrom(venueId, reports, this.#clock.now()));
+  }
+
+  #scoreOf(venueId, { live, unconfirmed }) {
     const which = { venueId, hourStart: toIso(this.hourStart) };
     if (live) return { ...which, source: "live", ...live };
     const score = Math.max(0, this.#presentForecastOf(venueId).reading);
@@ -127,7 +131,10 @@ export class CityModel extends EventEmitter {
 
   #announce(venueIds) {
     for (const venueId of venueIds) {
-      this.emit("event", { type: "score.updated", ...this.scoreOf(venueId) });
+      this.emit("event", {
+        type: "score.updated",
+        ...this.#scoreOf(venueId, this.#board.newsOf(venueId)),
+      });
     }
   }
 }

@@ -14,6 +14,11 @@ export class NewsBoard {
     return this.#entries.get(venueId)?.news ?? {};
   }
 
+  newsFrom(venueId, reports, now) {
+    const place = this.#placeOf(venueId);
+    return place ? newsAt(place, reports, now) : {};
+  }
+
   toJSON() {
     const all = { live: {}, unconfirmed: {} };
     for (const [venueId, { news }] of this.#entries) {
@@ -42,8 +47,7 @@ export class NewsBoard {
   #rescore(venueId, now) {
     const before = this.#entries.get(venueId);
     const reports = recent(before.reports, now);
-    const place = this.#placeOf(venueId);
-    const news = place ? newsAt(place, reports, now) : {};
+    const news = this.newsFrom(venueId, reports, now);
     if (reports.length > 0) this.#entries.set(venueId, { reports, news });
     else this.#entries.delete(venueId);
     return !isDeepStrictEqual(before.news, news);

@@ -37,39 +37,35 @@ export async function insertVenues(trx, venues, now) {
   return rows.map((row) => row.id);
 }
 
-export function createVenue(db, venue, now) {
-  return db.transaction().execute(async (trx) => {
-    await markVenuesChanged(trx, venue.cityId);
-    await requireInCity(trx, venue);
-    const [id] = await insertVenues(trx, [venue], now);
-    return venueOfRow(await readVenueRow(trx, id));
-  });
+export async function createVenue(trx, venue, now) {
+  await markVenuesChanged(trx, venue.cityId);
+  await requireInCity(trx, venue);
+  const [id] = await insertVenues(trx, [venue], now);
+  return venueOfRow(await readVenueRow(trx, id));
 }
 
-export async function editVenue(db, id, { updatedAt: lastSeen, ...changes }, now) {
-  const { cityId } = await readVenueRow(db, id);
-  return db.transaction().execute(async (trx) => {
-    await markVenuesChanged(trx, cityId);
-    const row = await readVenueRow(trx, id);
-    if (row.updatedAt !== Date.parse(lastSeen)) throw new Refusal("edited_meanwhile");
-    const before = venueOfRow(row);
-    await requireInCity(trx, { ...before, ...changes });
+export async function editVenue(trx, id, { updatedAt: lastSeen, ...changes }, now) {
+  const { cityId } = await readVenueRow(trx, id);
+  await markVenuesChanged(trx, cityId);
+  const row = await readVenueRow(trx, id);
+  if (row.updatedAt !== Date.parse(lastSeen)) throw new Refusal("edited_meanwhile");
+  const before = venueOfRow(row);
+  await requireInCity(trx, { ...before, ...changes });
 
-    // Imports leave these fields alone from now on. A pin is one thing, so it moves as one.
-    const edited = Object.keys(changes).filter(
-      (field) => !isDeepStrictEqual(changes[field], before[field]),
-    );
-    if (edited.includes("lat") || edited.includes("lon")) edited.push("lat", "lon");
-    const editedFields = [...new Set([...JSON.parse(row.editedFields), ...edited])];
+  // Imports leave these fields alone from now on. A pin is one thing, so it moves as one.
+  const edited = Object.keys(changes).filter(
+    (field) => !isDeepStrictEqual(changes[field], before[field]),
+  );
+  if (edited.includes("lat") || edited.includes("lon")) edited.push("lat", "lon");
+  const editedFields = [...new Set([...JSON.parse(row.editedFields), ...edited])];
 
-    const updated = await trx
-      .updateTable("venues")
-      .set(columnsOf({ ...changes, editedFields, updatedAt: nextUpdatedAt(row, now) }))
-      .where("id", "=", id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return venueOfRow(updated);
-  });
+  const updated = await trx
+    .updateTable("venues")
+    .set(columnsOf({ ...changes, editedFields, updatedAt: nextUpdatedAt(row, now) }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return venueOfRow(updated);
 }
 
 /** `updatedAt` is also the venue's version, so it must move even within one millisecond. */

@@ -17,7 +17,7 @@ const geocoded = answer({
   candidates: z.array(point.extend({ address: z.string() })),
 });
 
-export function venueRoutes(app, { db, clock, directory }) {
+export function venueRoutes(app, { db, clock, directory, write }) {
   const geocoder = createGeocoder(db);
 
   app.get(
@@ -37,8 +37,10 @@ export function venueRoutes(app, { db, clock, directory }) {
   app.post(
     "/curator/venues",
     forCurators("Create a venue", { body: venueInput, response: answer({ venue }, 201) }),
-    async ({ body }, reply) => {
-      const created = await directory.show(createVenue(db, body, clock.now()));
+    async (request, reply) => {
+      const created = await directory.show(
+        write(request, (trx) => createVenue(trx, request.body, clock.now())),
+      );
       reply.code(201);
       return { venue: created };
     },
@@ -51,8 +53,10 @@ export function venueRoutes(app, { db, clock, directory }) {
       body: venueChanges,
       response: answer({ venue }),
     }),
-    async ({ params, body }) => ({
-      venue: await directory.show(editVenue(db, params.id, body, clock.now())),
+    async (request) => ({
+      venue: await directory.show(
+        write(request, (trx) => editVenue(trx, request.params.id, request.body, clock.now())),
+      ),
     }),
   );
 

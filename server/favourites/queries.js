@@ -1,0 +1,31 @@
+import { readVenueRow } from "../venues/queries.js";
+import { venueOfRow } from "../venues/rows.js";
+
+export async function readFavourites(db, userId) {
+  const rows = await db
+    .selectFrom("favourites")
+    .innerJoin("venues", "venues.id", "favourites.venueId")
+    .selectAll("venues")
+    .where("userId", "=", userId)
+    .orderBy("favourites.createdAt", "desc")
+    .orderBy("venues.number", "desc")
+    .execute();
+  return rows.map(venueOfRow);
+}
+
+export async function saveFavourite(trx, userId, venueId, now) {
+  await readVenueRow(trx, venueId);
+  await trx
+    .insertInto("favourites")
+    .values({ userId, venueId, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export function forgetFavourite(trx, userId, venueId) {
+  return trx
+    .deleteFrom("favourites")
+    .where("userId", "=", userId)
+    .where("venueId", "=", venueId)
+    .execute();
+}
