@@ -9,6 +9,35 @@ const forbid = (target, from) => ({
   message: "Imports run mobile → domain ← server.",
 });
 
+const MISSING_IN_HERMES = [
+  "toSorted",
+  "isWellFormed",
+  "toWellFormed",
+  "intersection",
+  "difference",
+  "symmetricDifference",
+  "isSubsetOf",
+  "isSupersetOf",
+  "isDisjointFrom",
+  "Object.groupBy",
+  "Map.groupBy",
+  "Array.fromAsync",
+  "Promise.withResolvers",
+  "Promise.try",
+  "Intl.DisplayNames",
+  "Intl.ListFormat",
+  "Intl.RelativeTimeFormat",
+  "Intl.Segmenter",
+  "Intl.Locale",
+].map((name) => {
+  const [property, object] = name.split(".").reverse();
+  return {
+    ...(object && { object }),
+    property,
+    message: "The phone's engine, Hermes, may lack it.",
+  };
+});
+
 export default defineConfig([
   globalIgnores(["preview", "data", "mobile/android", "mobile/ios", "**/.expo"]),
   js.configs.recommended,
@@ -31,6 +60,12 @@ export default defineConfig([
             forbid("./domain", ["./server", "./mobile"]),
             forbid("./server", "./mobile"),
             forbid("./mobile", "./server"),
+            {
+              target: "./mobile/src/lib",
+              from: "./mobile/src",
+              except: ["./lib", "./locales"],
+              message: "lib/ knows nothing of the app above it.",
+            },
           ],
         },
       ],
@@ -43,10 +78,15 @@ export default defineConfig([
   },
   { files: ["mobile/test/**"], languageOptions: { globals: globals.jest } },
   {
+    files: ["mobile/src/**"],
+    rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
+  },
+  {
     files: ["domain/*.js", "domain/scene/**"],
     rules: {
       "no-restricted-properties": [
         "error",
+        ...MISSING_IN_HERMES,
         { object: "Date", property: "now", message: "Take the instant as an argument." },
       ],
     },

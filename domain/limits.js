@@ -2,7 +2,7 @@ import { metresBetween, nearestFirst } from "./geo.js";
 import { DAY_MS, MINUTE_MS } from "./time.js";
 
 export const REPORT_RANGE_M = 150;
-const REPORT_INTERVAL_MS = 30 * MINUTE_MS;
+export const REPORT_INTERVAL_MS = 30 * MINUTE_MS;
 const REPORTS_PER_DAY = 20;
 export const PROPOSALS_PER_DAY = 3;
 export const FEEDBACK_PER_DAY = 50;

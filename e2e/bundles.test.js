@@ -50,7 +50,7 @@ for (const platform of ["android", "ios"]) {
 test("prebuild puts the environment's keys in place, and asks for location in use only", async (t) => {
   // Prebuild writes beside the config and edits package.json, so it gets a copy.
   const folder = scratchFolder(t);
-  for (const name of ["app.config.js", "package.json", "assets"]) {
+  for (const name of ["app.config.js", "package.json", "assets", "src/locales"]) {
     fs.cpSync(path.join(APP, name), path.join(folder, name), { recursive: true });
   }
   fs.symlinkSync(path.join(APP, "../node_modules"), path.join(folder, "node_modules"), "junction");
@@ -62,10 +62,17 @@ test("prebuild puts the environment's keys in place, and asks for location in us
   const read = (file) => fs.readFileSync(path.join(folder, file), "utf8");
   const manifest = read("android/app/src/main/AndroidManifest.xml");
   assert.match(manifest, /geo\.API_KEY" android:value="android-test-key"/);
+  assert.match(manifest, /SYSTEM_ALERT_WINDOW" tools:node="remove"/);
   assert.doesNotMatch(manifest, /ACCESS_BACKGROUND_LOCATION/);
   assert.match(read("ios/Nightlife/AppDelegate.swift"), /provideAPIKey\("ios-test-key"\)/);
   assert.match(read("ios/Podfile"), /react-native-maps\/Google/);
   const plist = read("ios/Nightlife/Info.plist");
   assert.match(plist, /NSLocationWhenInUseUsageDescription/);
-  assert.doesNotMatch(plist, /NSLocationAlways|NSMotionUsage|NSFaceIDUsage/);
+  assert.match(plist, /NSMotionUsageDescription/);
+  assert.match(plist, /UIApplicationSceneManifest/);
+  assert.doesNotMatch(plist, /NSLocationAlways|NSFaceIDUsage/);
+  assert.match(
+    read("ios/Nightlife/Supporting/fr.lproj/InfoPlist.strings"),
+    /NSLocationWhenInUse.*autour de vous/,
+  );
 });

@@ -1,4 +1,7 @@
 // A city's news is { hourStart, live, unconfirmed }, the last two by venue id.
+import { LIVE_WINDOW_MS } from "../liveScore.js";
+import { isOpenAt } from "../schedule.js";
+import { HOUR_MS, weekMinuteOf } from "../time.js";
 
 /** The news in a /scores answer or a snapshot, with the hour that it belongs to. */
 export const newsFrom = (hourStart, { live, unconfirmed }) => ({
@@ -32,4 +35,22 @@ export function applyEvents(news, events) {
     }
   }
   return next;
+}
+
+/**
+ * What is left, with no word from the server, of the news last heard at `heardAt`: each piece stands
+ * until its newest report is too old or its venue closes.
+ */
+export function newsStillStanding({ city, rowById, schedules }, news, heardAt, now) {
+  const [then, present] = [heardAt, now].map((instant) => weekMinuteOf(instant, city.timezone));
+  function stands([id, { reportedAt }]) {
+    const schedule = schedules[rowById.get(id)];
+    // With no time of its own, a score is trusted for its hour.
+    const lapsesAt = reportedAt
+      ? Date.parse(reportedAt) + LIVE_WINDOW_MS
+      : news.hourStart + HOUR_MS;
+    return schedule && now < lapsesAt && (isOpenAt(schedule, present) || !isOpenAt(schedule, then));
+  }
+  const standing = (byId) => Object.fromEntries(Object.entries(byId).filter(stands));
+  return { ...news, live: standing(news.live), unconfirmed: standing(news.unconfirmed) };
 }

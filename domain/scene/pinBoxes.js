@@ -19,7 +19,19 @@ export const overlap = (a, b) =>
 /** The venues that a tap on one's pin could mean: itself, and those whose pins overlap it. */
 export function venuesMeantBy(venue, pins, view) {
   const tapped = pins.find(({ entry }) => entry.venue.id === venue.id);
-  if (!tapped) return [venue];
-  const box = boxOfPin(tapped, view);
+  return tapped ? venuesUnder(boxOfPin(tapped, view), pins, view) : [venue];
+}
+
+/** The venues whose pins come within `radius` points of a place. */
+export function venuesAround(place, radius, pins, view) {
+  const { x, y } = screenPointOf(place, view);
+  return venuesUnder(
+    { left: x - radius, right: x + radius, top: y - radius, bottom: y + radius },
+    pins,
+    view,
+  );
+}
+
+function venuesUnder(box, pins, view) {
   return pins.filter((pin) => overlap(box, boxOfPin(pin, view))).map(({ entry }) => entry.venue);
 }

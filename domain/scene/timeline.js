@@ -47,10 +47,10 @@ export function wheelAt(table, forecastHours, now) {
   return [present, ...later];
 }
 
-/** Lays a city's news over Now, as long as the hour that it belongs to lasts. */
+/** Lays a city's news over Now. */
 export function withNews(table, wheel, news) {
   const [forecast, ...later] = wheel;
-  if (news?.hourStart !== forecast.start) return wheel;
+  if (!news) return wheel;
   const present = copyOf(forecast);
   const tell = (id, ownNews) => {
     const row = table.rowById.get(id);

@@ -63,7 +63,7 @@ function street(size, gap, live) {
 test("a live venue is named before nearer guesses", () => {
   const isNamed = ({ venues, view, scene }) =>
     withNames(scene, view).names.some(({ venue }) => venue === venues[0]);
-  assert.deepEqual([isNamed(street(16, 28, [])), isNamed(street(16, 28, [0]))], [false, true]);
+  assert.deepEqual([isNamed(street(16, 18, [])), isNamed(street(16, 18, [0]))], [false, true]);
 });
 
 test("a tap means every venue whose pin overlaps the one hit", () => {

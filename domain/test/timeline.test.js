@@ -3,12 +3,12 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { LIVE } from "../evidence.js";
 import { CLOSED, NO_DATA } from "../levels.js";
-import { newsFrom } from "../scene/news.js";
+import { newsFrom, newsStillStanding } from "../scene/news.js";
 import { entryAt, readForecasts, wheelAt, withNews } from "../scene/timeline.js";
 import { buildVenueTable } from "../scene/venueTable.js";
 import { isOpenAt } from "../schedule.js";
 import { HOUR_MS, MINUTE_MS, hourStartOf, toIso, weekMinuteOf } from "../time.js";
-import { CITY, FRIDAY_EVENING, inventCity } from "./inventedCity.js";
+import { CENTRE, CITY, FRIDAY_EVENING, inventCity } from "./inventedCity.js";
 import { forAll } from "./properties.js";
 
 const CLOCK_CHANGE_EVES = ["2027-03-27T20:00:00Z", "2027-10-30T20:00:00Z"].map(Date.parse);
@@ -72,7 +72,7 @@ test("leans and unconfirmed reports change no reading", () => {
   });
 });
 
-test("a live score opens a closed venue at Now only, and ends with its hour", () => {
+test("a live score opens a closed venue at Now only", () => {
   const { table, forecasts } = fetchedAt(FRIDAY_EVENING);
   const wheel = wheelAt(table, forecasts, FRIDAY_EVENING);
   const row = wheel[0].readings.indexOf(CLOSED);
@@ -85,7 +85,29 @@ test("a live score opens a closed venue at Now only, and ends with its hour", ()
   assert.deepEqual(later, wheel.slice(1));
   assert.equal(wheel[0].readings[row], CLOSED);
 
-  const nextHour = wheelAt(table, forecasts, FRIDAY_EVENING + HOUR_MS);
-  assert.equal(withNews(table, nextHour, live), nextHour);
   assert.equal(withNews(table, wheel, null), wheel);
+});
+
+test("with no word from the server, a live score lasts 90 minutes or until its venue closes", () => {
+  const openUntil = (close) => ({
+    id: close,
+    ...CENTRE,
+    openingHours: [{ weekday: 5, open: "18:00", close }],
+  });
+  const table = buildVenueTable(["20:00", "22:15", "02:00"].map(openUntil), CITY);
+  const score = { score: 75, reportCount: 2, reportedAt: toIso(FRIDAY_EVENING) };
+  const news = {
+    live: Object.fromEntries(table.venues.map(({ id }) => [id, score])),
+    unconfirmed: {},
+  };
+  const liveAfter = (count) =>
+    Object.keys(
+      newsStillStanding(table, news, FRIDAY_EVENING, FRIDAY_EVENING + count * MINUTE_MS).live,
+    );
+  assert.deepEqual([64, 65, 89, 90].map(liveAfter), [
+    ["20:00", "22:15", "02:00"],
+    ["20:00", "02:00"],
+    ["20:00", "02:00"],
+    [],
+  ]);
 });

@@ -4,6 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import CrashBoundary from "./components/shell/CrashBoundary";
 import ToastHost from "./components/shell/ToastHost";
@@ -31,7 +32,9 @@ export default function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
+          <KeyboardProvider>
+            <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
+          </KeyboardProvider>
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>

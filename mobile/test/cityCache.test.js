@@ -15,11 +15,19 @@ const scores = {
 const news = { hourStart: NOW, live: { v0000: { score: 75, reportCount: 2 } }, unconfirmed: {} };
 const keyOf = (name) => `city/1/paris/${name}`;
 
+const PARTS = {
+  venues: { venues, etag: "tag" },
+  forecasts: scores,
+  news: { news, updatedAt: NOW },
+};
+
 async function store(cityId) {
-  await cityCache.writeVenues(cityId, venues, "tag");
-  await cityCache.writeScores(cityId, scores);
-  await cityCache.writeNews(cityId, news, NOW);
+  for (const [name, data] of Object.entries(PARTS)) await cityCache[name].write(cityId, data);
 }
+
+const read = (cityId) =>
+  Promise.all(Object.keys(PARTS).map((name) => cityCache[name].read(cityId)));
+const missingParts = async (cityId) => (await read(cityId)).filter((part) => !part).length;
 
 const fillDisk = () => AsyncStorage.multiSet.mockRejectedValueOnce(new Error("Disk full"));
 
@@ -29,22 +37,21 @@ beforeEach(async () => {
 });
 
 test("a city comes back as it was stored, and another does not", async () => {
-  const city = { venues, venuesTag: "tag", scores, news, updatedAt: NOW };
-  expect(await cityCache.read("paris")).toEqual(city);
-  expect(await cityCache.read("kyiv")).toBeNull();
+  expect(await read("paris")).toEqual(Object.values(PARTS));
+  expect(await missingParts("kyiv")).toBe(3);
 });
 
 describe.each(["venues", "venues/0", "venues/500", "scores", "live"])("the record %s", (name) => {
   test("is needed", async () => {
     await AsyncStorage.removeItem(keyOf(name));
-    expect(await cityCache.read("paris")).toBeNull();
+    expect(await missingParts("paris")).toBe(1);
   });
 
   test.each(['{"cut', "null", "7", "[]", "{}"])(
-    "spoils the city when it holds %s",
+    "spoils its part when it holds %s",
     async (text) => {
       await AsyncStorage.setItem(keyOf(name), text);
-      expect(await cityCache.read("paris")).toBeNull();
+      expect(await missingParts("paris")).toBe(1);
     },
   );
 });
@@ -54,25 +61,25 @@ test.each([
   ["a venue with no position", "venues/0", { venues: [{ ...venues[0], lat: undefined }] }],
   ["a short forecast", "scores", { forecasts: { v0000: [40] } }],
   ["a time that is not one", "live", { updatedAt: "yesterday" }],
-])("%s spoils the city until it is stored again", async (_, name, change) => {
+])("%s spoils its part until it is stored again", async (_, name, change) => {
   const record = JSON.parse(await AsyncStorage.getItem(keyOf(name)));
   await AsyncStorage.setItem(keyOf(name), JSON.stringify({ ...record, ...change }));
-  expect(await cityCache.read("paris")).toBeNull();
+  expect(await missingParts("paris")).toBe(1);
   await store("paris");
-  expect(await cityCache.read("paris")).not.toBeNull();
+  expect(await missingParts("paris")).toBe(0);
 });
 
 test("on a full disk other cities make room", async () => {
   fillDisk();
   await store("kyiv");
-  expect(await cityCache.read("paris")).toBeNull();
-  expect(await cityCache.read("kyiv")).not.toBeNull();
+  expect(await missingParts("paris")).toBe(3);
+  expect(await missingParts("kyiv")).toBe(0);
 });
 
 test("a city that cannot fit is dropped, and the settings stay", async () => {
   await AsyncStorage.setItem("preferences", "{}");
   fillDisk();
   fillDisk();
-  await cityCache.writeScores("paris", scores);
+  await cityCache.forecasts.write("paris", scores);
   expect(await AsyncStorage.getAllKeys()).toEqual(["preferences"]);
 });

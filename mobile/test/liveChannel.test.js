@@ -5,6 +5,7 @@ const MINUTE_MS = 60_000;
 let sockets, handlers, close;
 
 class FakeSocket {
+  static CONNECTING = 0;
   close = jest.fn();
   constructor() {
     sockets.push(this);
@@ -33,7 +34,7 @@ beforeEach(() => {
   jest.spyOn(Math, "random").mockReturnValue(1);
   globalThis.WebSocket = FakeSocket;
   sockets = [];
-  handlers = { onEvents: jest.fn(), onDown: jest.fn(), onPoll: jest.fn() };
+  handlers = { onEvents: jest.fn(), onDown: jest.fn(), onPoll: jest.fn(), onBack: jest.fn() };
   close = openLiveChannel({ url: "ws://server.test/live", ...handlers });
 });
 
@@ -101,6 +102,14 @@ test.each(["<html>", "{}", "null"])(
     expect(timeToNextTry()).toBe(1000);
   },
 );
+
+test("a socket given up on while connecting is closed once it opens", () => {
+  sockets[0].readyState = FakeSocket.CONNECTING;
+  close();
+  expect(sockets[0].close).not.toHaveBeenCalled();
+  sockets[0].onopen();
+  expect(sockets[0].close).toHaveBeenCalled();
+});
 
 test("closing during a wait leaves nothing running", () => {
   drop();

@@ -16,7 +16,6 @@ import { BAND_COLORS } from "../src/constants/theme";
 import { calls } from "./support/strictMaps";
 import { venuesOnGrid } from "./support/venues";
 
-jest.mock("react-native-maps", () => require("./support/strictMaps"));
 jest.useFakeTimers();
 
 const SIZE = { width: 390, height: 600 };
@@ -102,6 +101,7 @@ describe("heat", () => {
     UIManager.hasViewManagerConfig = () => false;
     open(canvas({ scene: sceneOf(() => 60) }));
     expect(screen.queryByTestId("heat")).toBeNull();
+    expect(screen.getByText("This build cannot draw the heat layer.")).toBeTruthy();
     expect(markers()).toHaveLength(200);
   });
 });

@@ -1,33 +1,44 @@
+import { setWorkAside } from "../lib/drafts";
 import i18n from "../lib/i18n";
 import { openScreen, showTab } from "../lib/navigation";
-import { queryClient } from "../lib/queryClient";
-import { tokenVault } from "../lib/tokenVault";
+import { refresh } from "../lib/queryClient";
+import { knownProfile, profileQuery } from "../queries/account";
 import { accountService } from "../services/accountService";
-import { usePreferencesStore } from "../stores/preferencesStore";
-import { SIGNED_OUT, useSessionStore } from "../stores/sessionStore";
+import { useConnectionStore } from "../stores/connectionStore";
+import { preferLanguage } from "../stores/preferencesStore";
+import { noteDeletionUnconfirmed, sessionToken, useSessionStore } from "../stores/sessionStore";
+import { notify } from "../utils/notify";
+import { beginSession, forgetSession } from "./session";
 
 let interruptedAction = null;
+let workSetAside = null;
+
+export function whenOnline(action) {
+  if (useConnectionStore.getState().reachable) return action();
+  notify.failure({ code: "offline" });
+  refresh();
+}
 
 /** Runs an action now or, for a guest, once they have signed in. */
 export function asMember(action) {
-  if (useSessionStore.getState().user) return action();
-  interruptedAction = action;
-  openScreen("SignIn");
+  if (sessionToken()) return action();
+  whenOnline(() => {
+    interruptedAction = action;
+    openScreen("SignIn");
+  });
 }
 
-/** Hands over the action that was waiting for a sign-in, if any, once. */
-export function takeInterruptedAction() {
-  const action = interruptedAction;
+export function dropInterruptedAction() {
   interruptedAction = null;
-  return action;
 }
 
-export async function restoreSession() {
-  await useSessionStore.persist.rehydrate();
-  const token = await tokenVault.read().catch(() => null);
-  // iOS keeps a token through a reinstall; without the account stored beside it, it is a leftover.
-  if (token && useSessionStore.getState().user) useSessionStore.setState({ token });
-  else await forgetSession();
+/** Leaves the sign-in page for whatever was waiting for it. */
+export function resumeAfterSignIn(leave) {
+  const [action, work] = [interruptedAction, workSetAside];
+  workSetAside = null;
+  leave();
+  if (work?.userId === knownProfile().user.id) work.bringBack?.();
+  action?.();
 }
 
 export const signIn = async (credentials) => beginSession(await accountService.signIn(credentials));
@@ -35,45 +46,31 @@ export const signIn = async (credentials) => beginSession(await accountService.s
 export const register = async (details) =>
   beginSession(await accountService.register({ ...details, locale: i18n.language }));
 
-export async function refreshProfile() {
-  const { token } = useSessionStore.getState();
-  if (!token) return;
-  const profile = await accountService.profile().catch(() => null);
-  if (profile?.user && token === useSessionStore.getState().token)
-    useSessionStore.setState(profile);
-}
-
-export async function signOut() {
-  const { token } = useSessionStore.getState();
-  await forgetSession();
-  // Offline, the session is left to expire: nothing holds its token any more.
-  await accountService.signOut(token).catch(() => {});
-}
-
 export async function deleteAccount() {
-  await accountService.remove();
-  await forgetSession();
+  try {
+    await accountService.remove();
+  } catch (failure) {
+    if (failure.code === "unconfirmed") noteDeletionUnconfirmed(true);
+    refresh(profileQuery);
+    throw failure;
+  }
+  await confirmDeletion();
 }
 
 export function expireSession() {
+  if (useSessionStore.getState().deletionUnconfirmed) return confirmDeletion();
+  workSetAside = { userId: knownProfile().user.id, bringBack: setWorkAside() };
   forgetSession({ expired: true });
   showTab("Profile");
 }
 
 export function chooseLanguage(language) {
-  usePreferencesStore.setState({ language });
+  preferLanguage(language);
   // The phone's choice is the one that counts; the account only keeps a note of it.
-  if (useSessionStore.getState().token) accountService.setLanguage(language).catch(() => {});
+  if (sessionToken()) accountService.setLanguage(language).catch(() => {});
 }
 
-export async function forgetSession(remarks) {
-  useSessionStore.setState({ ...SIGNED_OUT, ...remarks });
-  queryClient.clear();
-  await tokenVault.clear().catch(() => {});
-}
-
-async function beginSession({ token, user }) {
-  await tokenVault.write(token);
-  useSessionStore.setState({ ...SIGNED_OUT, token, user });
-  await refreshProfile();
+function confirmDeletion() {
+  notify.success(i18n.t("profile.deleted"));
+  return forgetSession();
 }

@@ -2,25 +2,23 @@
 import { centreOf, cityAt, isInCity, nearestCity } from "@nightlife/domain/geo.js";
 import { WALKING_ZOOM } from "@nightlife/domain/scene/camera.js";
 import { recentPosition, requirePermission, roughPosition } from "../lib/position";
+import { knownCatalogue, liveCities, liveCityById } from "../queries/catalogue";
 import { aimAround, moveCamera, settleCamera, useCameraStore } from "../stores/cameraStore";
-import { liveCityById, selectLiveCities, useCatalogueStore } from "../stores/catalogueStore";
-import { showCity, useCityStore } from "../stores/cityStore";
-import { useLocationStore } from "../stores/locationStore";
+import { showCity, shownCityId } from "../stores/cityStore";
+import { noteFix, noteSearched, pretendAt, useLocationStore } from "../stores/locationStore";
 import { rememberCity, usePreferencesStore } from "../stores/preferencesStore";
-
-const liveCities = () => selectLiveCities(useCatalogueStore.getState());
 
 const lastCity = () => liveCityById(usePreferencesStore.getState().lastCityId);
 
 /** Opens the map on the best place known so far. Does nothing after the first fix. */
 export function placeMap() {
-  const { databaseId, demoStart } = useCatalogueStore.getState();
+  const { databaseId, demoStart } = knownCatalogue();
   if (useCameraStore.getState().settled || databaseId === null) return;
   const { fix } = useLocationStore.getState();
   const opening = lastCity() ?? liveCityById(demoStart?.cityId);
   if (fix && (!demoStart || isInCity(fix, opening))) return showOwnPosition(fix);
-  if (!opening || useCityStore.getState().city) return;
-  showCity(opening);
+  if (!opening || shownCityId()) return;
+  showCity(opening.id);
   aimAround(arriveIn(opening));
 }
 
@@ -44,7 +42,7 @@ export function showPlace(city, point) {
 export async function locateMe() {
   await requirePermission(true);
   const fix = await roughPosition();
-  useLocationStore.setState({ fix });
+  noteFix(fix);
   showOwnPosition(fix);
 }
 
@@ -53,21 +51,18 @@ export async function updateFix({ ask }) {
   try {
     await requirePermission(ask);
     const recent = useLocationStore.getState().fix ? null : await recentPosition();
-    if (recent) useLocationStore.setState({ fix: recent });
-    const fix = await roughPosition();
-    useLocationStore.setState((state) =>
-      state.fix?.lat === fix.lat && state.fix.lon === fix.lon ? state : { fix },
-    );
+    if (recent) noteFix(recent);
+    noteFix(await roughPosition());
   } catch ({ code }) {
-    if (code === "location_denied") useLocationStore.setState({ fix: null });
+    if (code === "location_denied") noteFix(null);
   }
-  useLocationStore.setState({ searched: true });
+  noteSearched();
 }
 
 function showOwnPosition(fix) {
   const city =
     cityAt(fix, liveCities()) ??
-    useCityStore.getState().city ??
+    liveCityById(shownCityId()) ??
     lastCity() ??
     nearestCity(fix, liveCities());
   if (!city) return;
@@ -75,21 +70,21 @@ function showOwnPosition(fix) {
   chooseCity(city);
   if (camera?.zoom > WALKING_ZOOM) moveCamera({ ...fix, zoom: camera.zoom });
   else aimAround(fix);
-  useLocationStore.setState({ standIn: null });
+  pretendAt(null);
 }
 
 // Where a visit starts. The demo pretends that the user stands there, so that they can report.
 function arriveIn(city) {
-  const { demoStart } = useCatalogueStore.getState();
+  const { demoStart } = knownCatalogue();
   const { fix } = useLocationStore.getState();
   const isThere = fix && isInCity(fix, city);
-  const { lat, lon } = demoStart?.cityId === city.id ? demoStart : centreOf(city);
-  useLocationStore.setState({ standIn: demoStart && !isThere ? { lat, lon } : null });
-  return isThere ? fix : { lat, lon };
+  const start = demoStart?.cityId === city.id ? demoStart : centreOf(city);
+  pretendAt(demoStart && !isThere ? start : null);
+  return isThere ? fix : start;
 }
 
 function chooseCity(city) {
   settleCamera();
-  showCity(city);
+  showCity(city.id);
   rememberCity(city);
 }

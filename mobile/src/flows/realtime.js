@@ -1,44 +1,38 @@
-import { applyEvents } from "@nightlife/domain/scene/news.js";
-import { cityCache } from "../lib/cityCache";
+import { focusManager } from "@tanstack/react-query";
 import { openLiveChannel } from "../lib/liveChannel";
+import { refresh, revalidate } from "../lib/queryClient";
 import { liveUrlOf } from "../lib/serverAddress";
-import { serverNow } from "../stores/catalogueStore";
-import { useCityStore } from "../stores/cityStore";
-import { useConnectionStore } from "../stores/connectionStore";
-import { refreshMap } from "./refresh";
-
-const CACHE_AT_MOST_EVERY_MS = 5000;
+import { MAP_DATA } from "../queries/catalogue";
+import { hear, revalidateIfHourEnded } from "../queries/city";
+import { shownCityId } from "../stores/cityStore";
+import { noteSocket } from "../stores/connectionStore";
 
 let closeChannel = null;
-let cachedAt = 0;
 
-/** Listens to one city's socket, or to none when given null. */
-export function listenTo(city) {
+// The socket is closed in the background, where it could die unnoticed.
+export function listenToShownCity() {
+  const cityId = shownCityId();
   closeChannel?.();
-  useConnectionStore.setState({ socketUp: false });
-  closeChannel =
-    city &&
-    openLiveChannel({
-      url: liveUrlOf(city.id),
-      onEvents: (events) => receive(city, events),
-      onPoll: refreshMap,
-      onDown() {
-        useConnectionStore.setState({ socketUp: false });
-        refreshMap();
-      },
-    });
+  closeChannel = null;
+  noteSocket(null);
+  if (!cityId || !focusManager.isFocused()) return;
+  closeChannel = openLiveChannel({
+    url: liveUrlOf(cityId),
+    onEvents: (events) => receive(cityId, events),
+    onPoll: () => revalidate(MAP_DATA),
+    onBack: refresh,
+    onDown() {
+      noteSocket(null);
+      revalidate(MAP_DATA);
+    },
+  });
 }
 
-function receive(city, events) {
-  const news = applyEvents(useCityStore.getState().news, events);
-  const updatedAt = serverNow();
-  useConnectionStore.setState({ socketUp: true });
-  useCityStore.setState({ news, updatedAt });
-  // A snapshot follows a gap or starts an hour, so venues and forecasts may have changed too.
-  if (events.some(({ type }) => type === "live.snapshot" || type === "venues.changed"))
-    refreshMap();
-  if (Math.abs(updatedAt - cachedAt) >= CACHE_AT_MOST_EVERY_MS) {
-    cachedAt = updatedAt;
-    cityCache.writeNews(city.id, news, updatedAt);
+function receive(cityId, events) {
+  noteSocket(cityId);
+  hear(cityId, events);
+  for (const { type, hourStart } of events) {
+    if (type === "venues.changed") refresh(MAP_DATA);
+    if (type === "live.snapshot") revalidateIfHourEnded(cityId, Date.parse(hourStart));
   }
 }

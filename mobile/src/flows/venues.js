@@ -1,6 +1,6 @@
 import { openScreen, showTab } from "../lib/navigation";
+import { liveCityById } from "../queries/catalogue";
 import { aimAtVenue } from "../stores/cameraStore";
-import { liveCityById } from "../stores/catalogueStore";
 import { chooseVenue } from "../stores/cityStore";
 import { showPlace } from "./placement";
 

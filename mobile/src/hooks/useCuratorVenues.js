@@ -1,22 +1,24 @@
 import { useQuery } from "@tanstack/react-query";
 import { useDeferredValue, useMemo } from "react";
 import { createVenueSearch } from "@nightlife/domain/search.js";
+import { accountKey } from "../queries/account";
 import { curatorService } from "../services/curatorService";
+import { useIsSignedIn } from "../stores/sessionStore";
 
 export const curatorVenuesQuery = (cityId) => ({
-  queryKey: ["curator", "venues", cityId],
+  queryKey: accountKey("venues", cityId),
   queryFn: async () => (await curatorService.venues(cityId)).venues,
 });
 
 /** A city's venues that match a search, archived ones included, as CardList's props. */
 export function useCuratorVenues(cityId, query) {
-  const { data, error, refetch } = useQuery({
+  const { data, failureReason } = useQuery({
     ...curatorVenuesQuery(cityId),
-    enabled: Boolean(cityId),
+    enabled: useIsSignedIn() && Boolean(cityId),
   });
   const search = useMemo(() => data && createVenueSearch(data), [data]);
   // Deferred, so that typing never waits for the list.
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => search?.(deferredQuery), [search, deferredQuery]);
-  return { data: matches, error, onRetry: refetch };
+  return { data: matches, error: failureReason };
 }

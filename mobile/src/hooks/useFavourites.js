@@ -1,18 +1,51 @@
-import { useQuery } from "@tanstack/react-query";
-import { refreshFavourites } from "../flows/favourites";
-import { useSessionStore } from "../stores/sessionStore";
+import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
+import { NO_EVIDENCE } from "@nightlife/domain/evidence.js";
+import { favouriteOfEvidence } from "@nightlife/domain/favourite.js";
+import { MINUTE_MS } from "@nightlife/domain/time.js";
+import { asMember } from "../flows/account";
+import { queryClient, refresh } from "../lib/queryClient";
+import { favouritesQuery } from "../queries/account";
+import { serverNow } from "../queries/catalogue";
+import { favouriteService } from "../services/favouriteService";
+import { sessionToken, useIsSignedIn } from "../stores/sessionStore";
+import { notify } from "../utils/notify";
 
-const REFRESH_EVERY_MS = 60_000;
+const mutationKey = ["favourite"];
 
-/** The stored favourites, refreshed behind while `active`. */
+function withTap(favourites, { venue, saved }) {
+  const others = favourites?.items.filter((item) => item.venue.id !== venue.id) ?? [];
+  const items = saved ? [{ venue, ...favouriteOfEvidence(NO_EVIDENCE) }, ...others] : others;
+  return { fetchedAt: serverNow(), ...favourites, items };
+}
+
+/** The favourites, refreshed behind while `active`, with the taps that the server has yet to answer. */
 export function useFavourites(active) {
-  const userId = useSessionStore((state) => state.user?.id);
-  const favourites = useSessionStore((state) => state.favourites);
-  const { error, refetch } = useQuery({
-    queryKey: ["favourites", userId],
-    queryFn: refreshFavourites,
-    enabled: active && Boolean(userId),
-    refetchInterval: REFRESH_EVERY_MS,
+  const signedIn = useIsSignedIn();
+  const query = useQuery({
+    ...favouritesQuery,
+    enabled: active && signedIn,
+    refetchInterval: MINUTE_MS,
   });
-  return { signedIn: Boolean(userId), favourites, error, refetch };
+  const taps = useMutationState({
+    filters: { mutationKey, status: "pending" },
+    select: ({ state }) => state.variables,
+  });
+  const { mutate } = useMutation({
+    mutationKey,
+    // In turn, so that the last of several quick taps is the one stored.
+    scope: { id: "favourite" },
+    mutationFn: ({ venue, saved }) => favouriteService.set(venue.id, saved),
+    onSuccess: (_, tap) =>
+      queryClient.setQueryData(favouritesQuery.queryKey, (held) =>
+        sessionToken() ? withTap(held, tap) : undefined,
+      ),
+    onError: notify.failure,
+    onSettled: () => refresh(favouritesQuery),
+  });
+  return {
+    signedIn,
+    favourites: taps.reduce(withTap, query.data),
+    error: query.failureReason,
+    setFavourite: (venue, saved) => asMember(() => mutate({ venue, saved })),
+  };
 }

@@ -3,20 +3,29 @@ import { NO_FILTERS } from "@nightlife/domain/filters.js";
 import { firstOpenStep } from "@nightlife/domain/scene/frame.js";
 import { formatClock } from "@nightlife/domain/time.js";
 import { jumpToNearestCity, showCityInView } from "../flows/placement";
-import { refreshMap } from "../flows/refresh";
 import { openScreen, showTab } from "../lib/navigation";
+import { refresh } from "../lib/queryClient";
 import { aimAtMatches } from "../stores/cameraStore";
-import { chooseStep } from "../stores/cityStore";
-import { useConnectionStore } from "../stores/connectionStore";
+import { chooseHour } from "../stores/cityStore";
 import { useLocationStore } from "../stores/locationStore";
 import { applyFilters } from "../stores/preferencesStore";
 import { failureText } from "../utils/failureText";
 import { cityName } from "../utils/wording";
 
 /** What the map has to say in place of its busiest venues, or null. */
-export function useMapNotice({ city, cityInView, needsCity, wheel, hour, view, frame, scene }) {
+export function useMapNotice({
+  city,
+  failure,
+  hasScores,
+  cityInView,
+  needsCity,
+  wheel,
+  hour,
+  view,
+  frame,
+  scene,
+}) {
   const { t } = useTranslation();
-  const failure = useConnectionStore((state) => state.failure);
   const searched = useLocationStore((state) => state.searched);
   const say = (text, ...actions) => ({
     text,
@@ -29,7 +38,7 @@ export function useMapNotice({ city, cityInView, needsCity, wheel, hour, view, f
     if (step < 0) return null;
     const time = formatClock(wheel[step].start, city.timezone);
     const show = () => {
-      chooseStep(step);
+      chooseHour(wheel[step]);
       aimAtMatches({ onlyIfLost: true });
     };
     return [step === 0 ? t("wheel.now") : t("map.seeHour", { time }), show];
@@ -49,7 +58,8 @@ export function useMapNotice({ city, cityInView, needsCity, wheel, hour, view, f
     ]);
   }
   if (needsCity) return say(t("map.whereTo"), chooseCity);
-  if (!scene && failure) return say(failureText(failure), [t("common.retry"), refreshMap]);
+  if (!hour?.hasData && failure && !scene?.busiest.length)
+    return say(failureText(failure), [t("common.retry"), refresh]);
   if (!scene) return city || searched ? null : say(t("map.locating"), chooseCity);
   if (frame.selection.table.venues.length === 0) return say(t("map.noVenues"));
   if (scene.matchCount === 0)
@@ -63,7 +73,7 @@ export function useMapNotice({ city, cityInView, needsCity, wheel, hour, view, f
       () => aimAtMatches({ onlyIfLost: false }),
     ]);
   if (scene.busiest.length > 0) return null;
-  if (!hour.hasData) return say(t("levels.no_data"));
+  if (!hour.hasData) return hasScores ? say(t("levels.no_data")) : null;
   const count = scene.assumedClosedCount;
   return say(
     count > 0 ? t("map.nothingKnownOpen", { count }) : t("map.nothingOpen"),

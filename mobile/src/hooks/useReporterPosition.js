@@ -12,8 +12,8 @@ export function useReporterPosition() {
     queryFn: reporterPosition,
     gcTime: 0,
     // A refusal is not tried again unasked, since each try can show a prompt.
-    refetchInterval: ({ state }) => !state.error && FIX_EVERY_MS,
-    refetchOnWindowFocus: false,
+    refetchInterval: FIX_EVERY_MS,
+    enabled: ({ state }) => !state.error,
   });
   return { position, error, retry: refetch };
 }

@@ -7,16 +7,13 @@ import { sceneAt } from "@nightlife/domain/scene/scene.js";
 import { selectVenues } from "@nightlife/domain/scene/selection.js";
 import { entryAt } from "@nightlife/domain/scene/timeline.js";
 import { useCameraStore } from "../stores/cameraStore";
-import { selectStep, selectTable, selectWheel, useCityStore } from "../stores/cityStore";
+import { useCityStore } from "../stores/cityStore";
 import { usePreferencesStore } from "../stores/preferencesStore";
 
 const FIRST_PAINT_MS = 32;
 
 /** The scene, in stages that are each redone only when their own inputs change. */
-export function useScene(size, position) {
-  const table = useCityStore(selectTable);
-  const wheel = useCityStore(selectWheel);
-  const chosenStep = useCityStore(selectStep);
+export function useScene({ table, wheel, step: chosenStep }, size, position) {
   // The wheel answers first; the map follows in slices that a newer step can interrupt.
   const step = useDeferredValue(chosenStep);
   const hour = wheel?.[step];

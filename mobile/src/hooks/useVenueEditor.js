@@ -5,9 +5,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { isInCity } from "@nightlife/domain/geo.js";
 import { venueInput } from "@nightlife/domain/inputs.js";
-import { notify } from "../lib/notify";
 import { curatorService } from "../services/curatorService";
+import { notify } from "../utils/notify";
 import { curatorVenuesQuery } from "./useCuratorVenues";
+import { useKeptForm } from "./useKeptDraft";
 
 const BLANK = {
   name: "",
@@ -45,6 +46,7 @@ export function useVenueEditor(city, opened) {
     defaultValues: valuesOf(opened ?? BLANK),
   });
   const { isDirty } = form.formState;
+  useKeptForm(form);
 
   function keepTypingOver(latest) {
     const typed = changesTo(venue, form.getValues());
@@ -59,7 +61,7 @@ export function useVenueEditor(city, opened) {
       return await curatorService.editVenue(venue, changes);
     } catch (failure) {
       if (failure.code === "edited_meanwhile") {
-        const venues = await queryClient.fetchQuery(listQuery);
+        const venues = await queryClient.fetchQuery({ ...listQuery, retry: false });
         keepTypingOver(venues.find(({ id }) => id === venue.id));
       }
       throw failure;

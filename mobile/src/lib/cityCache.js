@@ -1,5 +1,6 @@
+import { z } from "zod";
 import { STORAGE_VERSION, readRecord, removeRecords, writeRecords } from "./deviceStorage";
-import { isLive, isScores, isVenueList } from "./shapes";
+import { forecastsShape, newsShape, venueListShape } from "./shapes";
 
 // Android cannot read back a value above about 2 MB.
 const VENUES_PER_PART = 500;
@@ -7,43 +8,61 @@ const PREFIX = "city/";
 
 const keyOf = (cityId, name) => `${PREFIX}${STORAGE_VERSION}/${cityId}/${name}`;
 
+const index = z.object({
+  stamp: z.number(),
+  venuesTag: z.string().nullish(),
+  parts: z.array(z.string()),
+});
+const heard = z.object({
+  live: z.object({
+    hourStart: z.number(),
+    scores: newsShape.shape.live,
+    unconfirmed: newsShape.shape.unconfirmed,
+  }),
+  updatedAt: z.number(),
+});
+
+const read = async (cityId, name, shape) =>
+  shape.safeParse(await readRecord(keyOf(cityId, name))).data;
+
+/** A city's three parts. Reading one that is missing or damaged gives undefined. */
 export const cityCache = {
-  /** All that is needed to draw a city, or null if any of it is missing or damaged. */
-  async read(cityId) {
-    const [index, scores, moment] = await Promise.all(
-      ["venues", "scores", "live"].map((name) => readRecord(keyOf(cityId, name))),
-    );
-    if (!Array.isArray(index?.parts) || !isScores(scores) || !isLive(moment?.live)) return null;
-    const parts = await Promise.all(index.parts.map((name) => readRecord(keyOf(cityId, name))));
-    // Parts left by two different writes would be a wrong list, however sound each is.
-    if (!parts.every((part) => part?.stamp === index.stamp && isVenueList(part?.venues)))
-      return null;
-    if (!Number.isFinite(moment.updatedAt)) return null;
-    const venues = parts.flatMap((part) => part.venues);
-    const { hourStart, scores: live, unconfirmed = {} } = moment.live;
-    return {
-      venues,
-      venuesTag: index.venuesTag,
-      // Records of this version may lack leans and unconfirmed reports.
-      scores: { leans: {}, ...scores },
-      news: { hourStart, live, unconfirmed },
-      updatedAt: moment.updatedAt,
-    };
+  venues: {
+    async read(cityId) {
+      const { stamp, venuesTag, parts: names } = (await read(cityId, "venues", index)) ?? {};
+      // Parts left by two different writes would be a wrong list, however sound each is.
+      const part = z.object({ stamp: z.literal(stamp), venues: venueListShape });
+      const parts = names && (await Promise.all(names.map((name) => read(cityId, name, part))));
+      if (parts?.every(Boolean))
+        return { venues: parts.flatMap(({ venues }) => venues), etag: venuesTag };
+    },
+    write(cityId, { venues, etag }) {
+      const stamp = Date.now();
+      const records = {};
+      for (let at = 0; at < venues.length; at += VENUES_PER_PART) {
+        records[`venues/${at}`] = { stamp, venues: venues.slice(at, at + VENUES_PER_PART) };
+      }
+      return write(cityId, {
+        ...records,
+        venues: { stamp, venuesTag: etag, parts: Object.keys(records) },
+      });
+    },
   },
 
-  writeVenues(cityId, venues, venuesTag) {
-    const stamp = Date.now();
-    const records = {};
-    for (let at = 0; at < venues.length; at += VENUES_PER_PART) {
-      records[`venues/${at}`] = { stamp, venues: venues.slice(at, at + VENUES_PER_PART) };
-    }
-    return write(cityId, { ...records, venues: { stamp, venuesTag, parts: Object.keys(records) } });
+  forecasts: {
+    read: (cityId) => read(cityId, "scores", forecastsShape),
+    write: (cityId, scores) => write(cityId, { scores }),
   },
 
-  writeScores: (cityId, scores) => write(cityId, { scores }),
-
-  writeNews: (cityId, { live: scores, ...rest }, updatedAt) =>
-    write(cityId, { live: { live: { scores, ...rest }, updatedAt } }),
+  news: {
+    async read(cityId) {
+      const { live, updatedAt } = (await read(cityId, "live", heard)) ?? {};
+      const { scores, ...rest } = live ?? {};
+      return live && { news: { ...rest, live: scores }, updatedAt };
+    },
+    write: (cityId, { news: { live: scores, ...rest }, updatedAt }) =>
+      write(cityId, { live: { live: { scores, ...rest }, updatedAt } }),
+  },
 
   clear: () => removeRecords((key) => key.startsWith(PREFIX)),
 };

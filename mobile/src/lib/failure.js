@@ -5,3 +5,8 @@ export class Failure extends Error {
     Object.assign(this, { code, fields, nextAllowedAt });
   }
 }
+
+/** For `catch`, where one refusal means that the wish has already come true. */
+export const forgiving = (code) => (failure) => {
+  if (failure.code !== code) throw failure;
+};

@@ -7,7 +7,6 @@ import { LOCALES } from "@nightlife/domain/inputs.js";
 import en from "../locales/en";
 import fr from "../locales/fr";
 import uk from "../locales/uk";
-import { usePreferencesStore } from "../stores/preferencesStore";
 
 const deviceLanguage = () =>
   getLocales().find(({ languageCode }) => LOCALES.includes(languageCode))?.languageCode ?? "en";
@@ -21,8 +20,10 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-usePreferencesStore.subscribe(({ language }, before) => {
-  if (language !== before.language) i18next.changeLanguage(language ?? deviceLanguage());
-});
+/** Null follows the device. */
+export function showLanguage(chosen) {
+  const language = chosen ?? deviceLanguage();
+  if (language !== i18next.language) i18next.changeLanguage(language);
+}
 
 export default i18next;

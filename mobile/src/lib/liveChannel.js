@@ -13,9 +13,9 @@ export function retryDelay(failures) {
 
 /**
  * Keeps a socket open until the returned function is called. `onDown` fires when a working socket
- * is lost, and `onPoll` every minute for as long as there is none.
+ * is lost, `onPoll` every minute for as long as there is none, and `onBack` once a retry works.
  */
-export function openLiveChannel({ url, onEvents, onDown, onPoll }) {
+export function openLiveChannel({ url, onEvents, onDown, onPoll, onBack }) {
   let socket;
   let failures = 0;
   let deadline;
@@ -32,6 +32,7 @@ export function openLiveChannel({ url, onEvents, onDown, onPoll }) {
   function receive({ data }) {
     const events = parseEvents(data);
     if (!events) return reconnect();
+    if (failures > 0) onBack();
     failures = 0;
     clearInterval(polling);
     polling = null;
@@ -53,8 +54,11 @@ export function openLiveChannel({ url, onEvents, onDown, onPoll }) {
   }
 
   function hangUp() {
-    socket.onmessage = socket.onclose = socket.onerror = null;
-    socket.close();
+    const leaving = socket;
+    leaving.onmessage = leaving.onclose = leaving.onerror = null;
+    // Android ignores a close while connecting, and the socket would then stay open for good.
+    if (leaving.readyState === WebSocket.CONNECTING) leaving.onopen = () => leaving.close();
+    else leaving.close();
   }
 
   connect();

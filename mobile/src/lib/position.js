@@ -1,11 +1,12 @@
 import * as Location from "expo-location";
 import { REPORT_RANGE_M } from "@nightlife/domain/limits.js";
 import { Failure } from "./failure";
+import { watchPosition } from "./positionWatch";
 
-const GIVE_UP_AFTER_MS = 10_000;
+const GIVE_UP_AFTER_MS = 20_000;
 const RECENT_ENOUGH_MS = 120_000;
 
-const pointOf = ({ coords }) => ({ lat: coords.latitude, lon: coords.longitude });
+const pointOf = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
 
 /** Resolves to the permission, asking for it first if `ask` is set. */
 export async function requirePermission(ask) {
@@ -21,10 +22,10 @@ export async function recentPosition() {
   const known = await Location.getLastKnownPositionAsync({ maxAge: RECENT_ENOUGH_MS }).catch(
     () => null,
   );
-  return known && pointOf(known);
+  return known && pointOf(known.coords);
 }
 
-export const roughPosition = async () => pointOf(await freshFix(Location.Accuracy.Balanced));
+export const roughPosition = () => firstFix({ exact: false });
 
 /** A fresh position, exact enough to tell whether the user is at a venue. */
 export async function exactPosition() {
@@ -32,19 +33,23 @@ export async function exactPosition() {
   if (ios?.accuracy === "reduced" || android?.accuracy === "coarse") {
     throw new Failure({ code: "location_approximate" });
   }
-  const fix = await freshFix(Location.Accuracy.Highest);
-  if (fix.coords.accuracy > REPORT_RANGE_M) throw new Failure({ code: "location_inexact" });
-  return pointOf(fix);
+  return firstFix({ exact: true });
 }
 
-function freshFix(accuracy) {
+// Asked for one fix, iOS spends some 10 s perfecting it. A watch gives each as it comes.
+function firstFix({ exact }) {
+  let timer, watching;
   return new Promise((resolve, reject) => {
-    const giveUp = () => reject(new Failure({ code: "location_unavailable" }));
-    const timer = setTimeout(giveUp, GIVE_UP_AFTER_MS);
-    // Only a precise fix is worth interrupting for, with Android's offer to turn location on.
-    const mayShowUserSettingsDialog = accuracy === Location.Accuracy.Highest;
-    Location.getCurrentPositionAsync({ accuracy, maximumAge: 0, mayShowUserSettingsDialog })
-      .then(resolve, giveUp)
-      .finally(() => clearTimeout(timer));
+    let failure = { code: "location_unavailable" };
+    const giveUp = () => reject(new Failure(failure));
+    function onFix(coords) {
+      if (exact && coords.accuracy > REPORT_RANGE_M) failure = { code: "location_inexact" };
+      else resolve(pointOf(coords));
+    }
+    timer = setTimeout(giveUp, GIVE_UP_AFTER_MS);
+    watching = watchPosition({ exact, onFix, onError: giveUp });
+  }).finally(() => {
+    clearTimeout(timer);
+    watching.then((subscription) => subscription?.remove());
   });
 }

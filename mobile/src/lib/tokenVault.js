@@ -1,9 +1,7 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "session-token";
-
 export const tokenVault = {
-  read: () => SecureStore.getItemAsync(KEY),
-  write: (token) => SecureStore.setItemAsync(KEY, token),
-  clear: () => SecureStore.deleteItemAsync(KEY),
+  read: SecureStore.getItemAsync,
+  write: SecureStore.setItemAsync,
+  clear: SecureStore.deleteItemAsync,
 };

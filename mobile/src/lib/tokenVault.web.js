@@ -1,8 +1,6 @@
 // A browser has no secure store.
-const KEY = "session-token";
-
 export const tokenVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, token) => localStorage.setItem(key, token),
+  clear: async (key) => localStorage.removeItem(key),
 };

@@ -2,7 +2,8 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import FocusLayout from "../components/shell/FocusLayout";
 import { COLORS } from "../constants/theme";
-import { navigationRef } from "../lib/navigation";
+import { navigationRef, showTab } from "../lib/navigation";
+import { useProfile } from "../queries/account";
 import OnboardingScreen from "../screens/auth/OnboardingScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import CandidateFormScreen from "../screens/stack/CandidateFormScreen";
@@ -18,9 +19,10 @@ import ReportNearbyScreen from "../screens/stack/ReportNearbyScreen";
 import ReportScreen from "../screens/stack/ReportScreen";
 import SearchScreen from "../screens/stack/SearchScreen";
 import VenueDetailScreen from "../screens/stack/VenueDetailScreen";
-import VenueFormScreen from "../screens/stack/VenueFormScreen";
+import VenueEditorScreen from "../screens/stack/VenueEditorScreen";
 import VenueListScreen from "../screens/stack/VenueListScreen";
 import { usePreferencesStore } from "../stores/preferencesStore";
+import { useSessionStore } from "../stores/sessionStore";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -35,8 +37,14 @@ const TITLE = { formatter: () => "Nightlife Heat Map" };
 
 export default function RootNavigator() {
   const onboarded = usePreferencesStore((state) => state.onboarded);
+  // Watched from the start, which finds a session that ended while the app was closed.
+  useProfile();
   return (
-    <NavigationContainer ref={navigationRef} documentTitle={TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      documentTitle={TITLE}
+      onReady={() => useSessionStore.getState().expired && showTab("Profile")}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <FocusLayout>{children}</FocusLayout>}
@@ -59,7 +67,7 @@ export default function RootNavigator() {
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
           <Stack.Screen name="ProposeCity" component={ProposeCityScreen} />
           <Stack.Screen name="CuratorVenues" component={CuratorVenuesScreen} />
-          <Stack.Screen name="VenueForm" component={VenueFormScreen} />
+          <Stack.Screen name="VenueEditor" component={VenueEditorScreen} />
           <Stack.Screen name="CuratorFeedback" component={CuratorFeedbackScreen} />
           <Stack.Screen name="CuratorCities" component={CuratorCitiesScreen} />
           <Stack.Screen name="CandidateForm" component={CandidateFormScreen} />

@@ -1,11 +1,14 @@
-import { dataOf, http } from "../lib/http";
+import { z } from "zod";
+import { call } from "../lib/http";
+import { profileShape, userShape } from "../lib/shapes";
+
+const session = z.object({ token: z.string(), user: userShape });
 
 export const accountService = {
-  register: (details) => http.post("/auth/register", details).then(dataOf),
-  signIn: (credentials) => http.post("/auth/login", credentials).then(dataOf),
-  signOut: (token) =>
-    http.post("/auth/logout", undefined, { headers: { Authorization: `Bearer ${token}` } }),
-  profile: () => http.get("/me").then(dataOf),
-  setLanguage: (locale) => http.patch("/me", { locale }),
-  remove: () => http.delete("/me"),
+  register: (data) => call("POST", "/auth/register", { data, answer: session }),
+  signIn: (data) => call("POST", "/auth/login", { data, answer: session, stores: false }),
+  signOut: (token) => call("POST", "/auth/logout", { data: {}, token }),
+  profile: () => call("GET", "/me", { answer: profileShape }),
+  setLanguage: (locale) => call("PATCH", "/me", { data: { locale }, answer: profileShape }),
+  remove: () => call("DELETE", "/me"),
 };

@@ -1,15 +1,35 @@
-import { dataOf, http } from "../lib/http";
+import { z } from "zod";
+import { point } from "@nightlife/domain/inputs.js";
+import { forgiving } from "../lib/failure";
+import { call } from "../lib/http";
+import { postOnce } from "../lib/postOnce";
+import { messageShape, pageOfMessages, venueListShape, venueShape } from "../lib/shapes";
+
+const venueList = z.object({ venues: venueListShape });
+const oneVenue = z.object({ venue: venueShape });
+const oneCity = z.object({ city: z.object({ id: z.string() }) });
+const matches = z.object({
+  addressesLoaded: z.boolean(),
+  candidates: z.array(point.extend({ address: z.string() }).loose()),
+});
 
 export const curatorService = {
-  venues: (cityId) => http.get("/curator/venues", { params: { cityId } }).then(dataOf),
-  createVenue: (venue) => http.post("/curator/venues", venue).then(dataOf),
+  venues: (cityId) => call("GET", "/curator/venues", { params: { cityId }, answer: venueList }),
+  createVenue: (data) => postOnce("/curator/venues", { data, answer: oneVenue }),
   editVenue: ({ id, updatedAt }, changes) =>
-    http.patch(`/curator/venues/${id}`, { ...changes, updatedAt }).then(dataOf),
-  geocode: (cityId, address) => http.post("/curator/geocode", { cityId, address }).then(dataOf),
-  feedbackPage: (cursor) => http.get("/curator/feedback", { params: { cursor } }).then(dataOf),
-  setFeedbackStatus: (id, status) => http.patch(`/curator/feedback/${id}`, { status }),
-  proposalPage: (cursor) => http.get("/curator/proposals", { params: { cursor } }).then(dataOf),
-  createCity: (city) => http.post("/curator/cities", city),
-  editCity: (id, city) => http.patch(`/curator/cities/${id}`, city),
-  removeCity: (id) => http.delete(`/curator/cities/${id}`),
+    call("PATCH", `/curator/venues/${id}`, { data: { ...changes, updatedAt }, answer: oneVenue }),
+  geocode: (cityId, address) =>
+    call("POST", "/curator/geocode", { data: { cityId, address }, answer: matches, stores: false }),
+  feedbackPage: (cursor) =>
+    call("GET", "/curator/feedback", { params: { cursor }, answer: pageOfMessages("feedback") }),
+  setFeedbackStatus: (id, status) =>
+    call("PATCH", `/curator/feedback/${id}`, {
+      data: { status },
+      answer: z.object({ feedback: messageShape }),
+    }),
+  proposalPage: (cursor) =>
+    call("GET", "/curator/proposals", { params: { cursor }, answer: pageOfMessages("proposals") }),
+  createCity: (data) => postOnce("/curator/cities", { data, answer: oneCity }),
+  editCity: (id, data) => call("PATCH", `/curator/cities/${id}`, { data, answer: oneCity }),
+  removeCity: (id) => call("DELETE", `/curator/cities/${id}`).catch(forgiving("not_found")),
 };

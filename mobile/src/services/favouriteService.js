@@ -1,7 +1,10 @@
-import { dataOf, http } from "../lib/http";
+import { z } from "zod";
+import { call } from "../lib/http";
+import { favouriteShape } from "../lib/shapes";
+
+const answer = z.object({ favourites: z.array(favouriteShape) });
 
 export const favouriteService = {
-  list: () => http.get("/favourites").then(dataOf),
-  add: (venueId) => http.put(`/favourites/${venueId}`),
-  remove: (venueId) => http.delete(`/favourites/${venueId}`),
+  list: () => call("GET", "/favourites", { answer }),
+  set: (venueId, saved) => call(saved ? "PUT" : "DELETE", `/favourites/${venueId}`, { data: {} }),
 };

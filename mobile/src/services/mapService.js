@@ -1,43 +1,32 @@
-import { Failure } from "../lib/failure";
-import { http } from "../lib/http";
-import { catalogueShape, isScores, isVenueList } from "../lib/shapes";
+import { z } from "zod";
+import { instant } from "@nightlife/domain/inputs.js";
+import { call } from "../lib/http";
+import { catalogueShape, forecastsShape, newsShape, venueListShape } from "../lib/shapes";
 
 // A city's venues can take a while to arrive on a poor network.
 const VENUES_TIMEOUT_MS = 60_000;
 
-// A Wi-Fi portal answers 200 with its own page.
-function requireOurs(isOurs) {
-  if (!isOurs) throw new Failure({ code: "offline" });
-}
+const catalogue = catalogueShape.extend({ now: instant });
+const venueList = z.object({ venues: venueListShape, etag: z.string().optional() });
+const scores = forecastsShape.extend(newsShape.shape);
 
 export const mapService = {
   async catalogue() {
     const sentAt = Date.now();
-    const { data } = await http.get("/cities");
-    const parsed = catalogueShape.safeParse(data);
-    requireOurs(parsed.success);
-    return {
-      ...parsed.data,
-      clockOffset: Math.round(Date.parse(data.now) - (sentAt + Date.now()) / 2),
-    };
+    const { now, ...rest } = await call("GET", "/cities", { answer: catalogue });
+    return { ...rest, clockOffset: Math.round(Date.parse(now) - (sentAt + Date.now()) / 2) };
   },
 
-  /** Null when the list is still the one that `knownTag` names. */
-  async venues(cityId, knownTag) {
-    const { status, data, headers } = await http.get("/venues", {
+  /** The `known` list itself, if it is still right. */
+  async venues(cityId, known) {
+    const fetched = await call("GET", "/venues", {
       params: { cityId },
-      headers: knownTag ? { "If-None-Match": knownTag } : {},
+      headers: { "If-None-Match": known?.etag },
       timeout: VENUES_TIMEOUT_MS,
-      validateStatus: (code) => code === 200 || code === 304,
+      answer: venueList,
     });
-    if (status === 304 || (knownTag && headers.etag === knownTag)) return null;
-    requireOurs(isVenueList(data.venues));
-    return { venues: data.venues, venuesTag: headers.etag ?? null };
+    return !fetched || (fetched.etag && fetched.etag === known?.etag) ? known : fetched;
   },
 
-  async scores(cityId) {
-    const { data } = await http.get("/scores", { params: { cityId } });
-    requireOurs(isScores(data));
-    return data;
-  },
+  scores: (cityId) => call("GET", "/scores", { params: { cityId }, answer: scores }),
 };

@@ -1,7 +1,10 @@
-import { http } from "../lib/http";
+import { z } from "zod";
+import { call } from "../lib/http";
+import { postOnce } from "../lib/postOnce";
+import { messageShape } from "../lib/shapes";
 
 export const voteService = {
-  cast: (cityId) => http.put("/vote", { cityId }),
-  withdraw: () => http.delete("/vote"),
-  propose: (proposal) => http.post("/proposals", proposal),
+  /** Null withdraws the vote. */
+  cast: (cityId) => (cityId ? call("PUT", "/vote", { data: { cityId } }) : call("DELETE", "/vote")),
+  propose: (data) => postOnce("/proposals", { data, answer: z.object({ proposal: messageShape }) }),
 };

@@ -32,3 +32,8 @@ export const aimAtMatches = ({ onlyIfLost }) => set({ aim: { onlyIfLost }, settl
 export const aimAtVenue = (venue) => set({ aim: { venue }, settled: true });
 
 export const dropAim = () => set({ aim: null });
+
+/** Sends the map to where it already is, for one that will be mounted anew or would drift. */
+export const holdCamera = () => set(({ camera }) => ({ move: camera && { ...camera } }));
+
+export const resetCamera = () => set(useCameraStore.getInitialState());

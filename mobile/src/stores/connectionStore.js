@@ -1,15 +1,20 @@
 import { create } from "zustand";
 
-/** `failure` is why the map's last refresh failed; `slow` is set while one drags on. */
+/** `reachable` is what the last real call found; `networkUp` is only the phone's opinion. */
 export const useConnectionStore = create(() => ({
   networkUp: true,
   reachable: true,
-  socketUp: false,
-  slow: false,
-  failure: null,
+  socketCityId: null,
+  slowCalls: 0,
 }));
 
-export const selectIsOffline = (state) => !state.networkUp || !state.reachable;
+const set = useConnectionStore.setState;
 
-export const selectIsStale = (state) =>
-  selectIsOffline(state) || state.slow || state.failure !== null;
+export const noteNetwork = (networkUp) => set({ networkUp });
+
+export const noteContact = (reachable) => set({ reachable });
+
+export const noteSocket = (socketCityId) => set({ socketCityId });
+
+export const noteSlowCall = (begun) =>
+  set(({ slowCalls }) => ({ slowCalls: slowCalls + (begun ? 1 : -1) }));

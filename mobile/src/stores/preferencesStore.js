@@ -26,3 +26,7 @@ const set = usePreferencesStore.setState;
 export const applyFilters = (filters) => set({ filters });
 
 export const rememberCity = ({ id }) => set({ lastCityId: id });
+
+export const finishOnboarding = () => set({ onboarded: true });
+
+export const preferLanguage = (language) => set({ language });

@@ -1,13 +1,9 @@
 import { MINUTE_MS } from "@nightlife/domain/time.js";
 import i18n from "../lib/i18n";
-import { useCityStore } from "../stores/cityStore";
-import { momentText } from "./wording";
+import { momentText, shownZone } from "./wording";
 
 /** Words a refusal from its code. Times are in the city on screen unless a zone is given. */
-export function failureText(
-  { code, nextAllowedAt },
-  zone = useCityStore.getState().city?.timezone ?? "UTC",
-) {
+export function failureText({ code, nextAllowedAt }, zone = shownZone()) {
   // Rounded up, or the message would name a minute in which a try can still be refused.
   const time =
     nextAllowedAt && momentText(Math.ceil(Date.parse(nextAllowedAt) / MINUTE_MS) * MINUTE_MS, zone);

@@ -1,5 +1,5 @@
 import Toast from "react-native-toast-message";
-import { failureText } from "../utils/failureText";
+import { failureText } from "./failureText";
 
 const show = (type, text1, text2) =>
   Toast.show({ type, text1, text2, visibilityTime: text2 ? 6000 : 3500 });

@@ -2,7 +2,8 @@ import { getLocales } from "expo-localization";
 import { metresBetween } from "@nightlife/domain/geo.js";
 import { formatClock, formatDate } from "@nightlife/domain/time.js";
 import i18n from "../lib/i18n";
-import { serverNow } from "../stores/catalogueStore";
+import { liveCityById, serverNow } from "../queries/catalogue";
+import { shownCityId } from "../stores/cityStore";
 
 const METRES_PER_MILE = 1609.344;
 const FEET_PER_MILE = 5280;
@@ -26,6 +27,8 @@ export function lengthText(metres) {
   const value = large.toFixed(large < 10 ? 1 : 0).replace(".", i18n.t("units.decimalMark"));
   return i18n.t(`units.${unit}`, { value });
 }
+
+export const shownZone = () => liveCityById(shownCityId())?.timezone ?? "UTC";
 
 /** A time in a city, with its date unless that is today. */
 export function momentText(instant, zone) {

@@ -21,7 +21,7 @@ export default function CuratorVenueRow({ venue }) {
           t(`kind.${venue.kind}`),
           venue.address,
         )}
-        onPress={() => openScreen("VenueForm", { cityId: venue.cityId, venue })}
+        onPress={() => openScreen("VenueEditor", { cityId: venue.cityId, venue })}
       />
     </Card>
   );

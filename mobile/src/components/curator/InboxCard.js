@@ -1,27 +1,39 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { FEEDBACK_STATUSES } from "@nightlife/domain/inputs.js";
-import { notify } from "../../lib/notify";
+import { queryClient } from "../../lib/queryClient";
+import { accountKey } from "../../queries/account";
 import { curatorService } from "../../services/curatorService";
+import { notify } from "../../utils/notify";
 import FeedbackCard from "../feedback/FeedbackCard";
-import ChipGroup from "../ui/ChipGroup";
+import ChoiceChips from "../ui/ChoiceChips";
+
+function showChanged(changed) {
+  const replace = (page) => ({
+    ...page,
+    feedback: page.feedback.map((item) => (item.id === changed.id ? changed : item)),
+  });
+  queryClient.setQueriesData(
+    { queryKey: accountKey("feedback") },
+    (list) => list && { ...list, pages: list.pages.map(replace) },
+  );
+}
 
 export default function InboxCard({ feedback }) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const change = useMutation({
     mutationFn: ({ id, status }) => curatorService.setFeedbackStatus(id, status),
     // In turn, so that the last of several quick taps is the one stored.
     scope: { id: "feedbackStatus" },
     onError: notify.failure,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ["feedback"] }),
+    onSuccess: ({ feedback: changed }) => showChanged(changed),
   });
   // The list reuses this card for other feedback, so a pending change is matched by id.
   const { status } =
     change.isPending && change.variables.id === feedback.id ? change.variables : feedback;
   return (
     <FeedbackCard feedback={feedback}>
-      <ChipGroup
+      <ChoiceChips
         label={t("curator.inbox.status")}
         options={FEEDBACK_STATUSES.map((value) => ({
           value,

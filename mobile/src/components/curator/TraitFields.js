@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FILTER_GROUPS } from "@nightlife/domain/filters.js";
 import Callout from "../ui/Callout";
 import Card from "../ui/Card";
-import ChipGroup from "../ui/ChipGroup";
+import ChoiceChips from "../ui/ChoiceChips";
 
 export default function TraitFields({ control }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function TraitFields({ control }) {
           name={name}
           render={({ field, fieldState }) => (
             <>
-              <ChipGroup
+              <ChoiceChips
                 label={t(`traitGroups.${name}`)}
                 options={values.map((value) => ({ value, label: t(`${name}.${value}`) }))}
                 value={field.value}

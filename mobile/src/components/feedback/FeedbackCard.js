@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLORS, TONES } from "../../constants/theme";
-import { useCityStore } from "../../stores/cityStore";
-import { joined, momentText } from "../../utils/wording";
+import { joined, momentText, shownZone } from "../../utils/wording";
 import Card from "../ui/Card";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
@@ -11,7 +10,7 @@ const STATUS_TONES = { open: TONES.caution, seen: TONES.brand, closed: TONES.neu
 
 export default function FeedbackCard({ feedback, children }) {
   const { t } = useTranslation();
-  const zone = useCityStore((state) => state.city?.timezone ?? "UTC");
+  const zone = shownZone();
   const { category, status, text, venueName, createdAt } = feedback;
   return (
     <Card>

@@ -5,12 +5,13 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { FEEDBACK_CATEGORIES, feedbackInput } from "@nightlife/domain/inputs.js";
-import { notify } from "../../lib/notify";
+import { refill, useKeptDraft } from "../../hooks/useKeptDraft";
 import { feedbackService } from "../../services/feedbackService";
 import { failureText } from "../../utils/failureText";
+import { notify } from "../../utils/notify";
 import Callout from "../ui/Callout";
 import Card from "../ui/Card";
-import ChipGroup from "../ui/ChipGroup";
+import ChoiceChips from "../ui/ChoiceChips";
 import DiscardGuard from "../ui/DiscardGuard";
 import FormField from "../ui/FormField";
 import PillButton from "../ui/PillButton";
@@ -19,10 +20,18 @@ import VenuePicker from "./VenuePicker";
 export default function FeedbackForm({ initialVenue = null, onSent }) {
   const { t } = useTranslation();
   const [venue, setVenue] = useState(initialVenue);
-  const { control, handleSubmit, reset, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(feedbackInput),
     defaultValues: { category: initialVenue ? "venue_wrong" : "idea", text: "" },
   });
+  const { control, handleSubmit, reset, formState } = form;
+  useKeptDraft(
+    () => ({ values: form.getValues(), venue }),
+    (draft) => {
+      refill(form, draft.values);
+      setVenue(draft.venue);
+    },
+  );
   const { field: category } = useController({ control, name: "category" });
   const { mutate, isPending, error } = useMutation({
     mutationFn: (feedback) => feedbackService.send({ ...feedback, venueId: venue?.id }),
@@ -41,7 +50,7 @@ export default function FeedbackForm({ initialVenue = null, onSent }) {
 
   return (
     <Card>
-      <ChipGroup
+      <ChoiceChips
         label={t("feedback.category")}
         options={categories}
         value={category.value}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { createVenueSearch } from "@nightlife/domain/search.js";
 import { MapPinIcon, XIcon } from "../../constants/icons";
 import { TONES } from "../../constants/theme";
-import { useCityStore } from "../../stores/cityStore";
+import { useShownNight } from "../../hooks/useNight";
 import ListRow from "../ui/ListRow";
 import RoundButton from "../ui/RoundButton";
 import TextField from "../ui/TextField";
@@ -15,7 +15,7 @@ const MOST_MATCHES = 4;
 /** Picks one venue of the city on screen, or none. */
 export default function VenuePicker({ venue, onChange }) {
   const { t } = useTranslation();
-  const venues = useCityStore((state) => state.venues);
+  const venues = useShownNight().table?.venues;
   const [query, setQuery] = useState("");
   const search = useMemo(() => venues && createVenueSearch(venues), [venues]);
 

@@ -12,12 +12,12 @@ import {
   SlidersHorizontalIcon,
 } from "../../constants/icons";
 import { COLORS, MAP_COLORS, RADII, SHADOWS, TONES, TOUCH_SIZE } from "../../constants/theme";
+import { whenOnline } from "../../flows/account";
 import { locateMe } from "../../flows/placement";
-import { whenOnline } from "../../flows/reporting";
 import { openScreen } from "../../lib/navigation";
-import { notify } from "../../lib/notify";
-import { selectIsDemo, useCatalogueStore } from "../../stores/catalogueStore";
+import { useCatalogue } from "../../queries/catalogue";
 import { usePreferencesStore } from "../../stores/preferencesStore";
+import { notify } from "../../utils/notify";
 import { cityName, joined } from "../../utils/wording";
 import StaleBanner from "../shell/StaleBanner";
 import PillButton from "../ui/PillButton";
@@ -28,13 +28,11 @@ import Typography from "../ui/Typography";
 import EvidenceBadge from "./EvidenceBadge";
 import HeatLegend from "./HeatLegend";
 
-function MapControls({ city, hasVenues, nothingLive }) {
+function MapControls({ city, hasVenues, ahead, nothingLive }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const demo = useCatalogueStore(selectIsDemo);
-  const credits = useCatalogueStore(({ cities }) =>
-    joined(...(cities.find(({ id }) => id === city?.id)?.credits ?? [])),
-  );
+  const { isDemo } = useCatalogue();
+  const credits = joined(...(city?.credits ?? []));
   const filterCount = usePreferencesStore((state) => activeFilterCount(state.filters));
   const locating = useMutation({ mutationFn: locateMe, onError: notify.failure });
   return (
@@ -47,7 +45,7 @@ function MapControls({ city, hasVenues, nothingLive }) {
             </Typography>
             <ChevronDownIcon size={16} color={COLORS.muted} />
           </Tappable>
-          {demo && <Tag label={t("map.demo")} colors={TONES.caution} style={styles.whole} />}
+          {isDemo && <Tag label={t("map.demo")} colors={TONES.caution} style={styles.whole} />}
           <RoundButton
             floating
             icon={SlidersHorizontalIcon}
@@ -69,7 +67,7 @@ function MapControls({ city, hasVenues, nothingLive }) {
           </RoundButton>
         </View>
         <View style={styles.badges}>
-          <EvidenceBadge nothingLive={nothingLive} />
+          <EvidenceBadge ahead={ahead} nothingLive={nothingLive} />
           <StaleBanner />
         </View>
       </View>

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { TrashIcon } from "../../constants/icons";
 import { TONES } from "../../constants/theme";
 import { deleteAccount } from "../../flows/account";
-import { notify } from "../../lib/notify";
 import { failureText } from "../../utils/failureText";
 import ConfirmDialog from "../ui/ConfirmDialog";
 import ListRow from "../ui/ListRow";
@@ -12,10 +11,7 @@ import ListRow from "../ui/ListRow";
 export default function DeleteAccountRow() {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: deleteAccount,
-    onSuccess: () => notify.success(t("profile.deleted")),
-  });
+  const { mutate, isPending, error, reset } = useMutation({ mutationFn: deleteAccount });
 
   function cancel() {
     setAsking(false);

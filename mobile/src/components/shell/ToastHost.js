@@ -1,4 +1,3 @@
-import { Fragment } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
@@ -20,15 +19,15 @@ const KINDS = {
   error: (props) => toast(CircleAlertIcon, TONES.danger, props),
 };
 
-// iOS presents modals above the app's own views.
-const Overlay = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
-
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const toasts = <Toast config={KINDS} topOffset={top + 10} />;
+  if (Platform.OS !== "ios") return toasts;
+  // iOS presents modals above the app's own views. A modal overlay would hide the app from VoiceOver.
   return (
-    <Overlay>
-      <Toast config={KINDS} topOffset={top + 10} />
-    </Overlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toasts}
+    </FullWindowOverlay>
   );
 }
 

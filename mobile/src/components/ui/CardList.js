@@ -3,15 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CloudOffIcon } from "../../constants/icons";
 import { GUTTER } from "../../constants/theme";
+import { refresh } from "../../lib/queryClient";
 import { failureText } from "../../utils/failureText";
 import RowsSkeleton from "../skeletons/RowsSkeleton";
+import KeyboardScroll from "./KeyboardScroll";
 import Placeholder from "./Placeholder";
 
 const keyOf = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
 
 /** A list with its states. `data` is undefined until loaded; `empty` holds Placeholder's props. */
-export default function CardList({ data, error, onRetry, empty, ...props }) {
+export default function CardList({ data, error, onRetry = refresh, empty, ...props }) {
   const { t } = useTranslation();
   const retry = { label: t("common.retry"), onPress: onRetry };
   const waiting = error ? (
@@ -27,8 +29,8 @@ export default function CardList({ data, error, onRetry, empty, ...props }) {
       ListEmptyComponent={data ? <Placeholder {...empty} /> : waiting}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+
+      renderScrollComponent={KeyboardScroll}
       tabIndex={0}
       {...props}
     />

@@ -4,7 +4,7 @@ import Tappable from "./Tappable";
 import Typography from "./Typography";
 
 /** Options are { value, label, count? }. `value` is a list when `multiple`, otherwise one value. */
-export default function ChipGroup({ label, options, value, onChange, multiple }) {
+export default function ChoiceChips({ label, options, value, onChange, multiple }) {
   const toggled = (one) =>
     value.includes(one) ? value.filter((other) => other !== one) : [...value, one];
   return (

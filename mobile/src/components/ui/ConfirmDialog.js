@@ -1,5 +1,6 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { CircleAlertIcon } from "../../constants/icons";
 import { COLORS, RADII, TONES } from "../../constants/theme";
 import Callout from "./Callout";
@@ -7,7 +8,10 @@ import Card from "./Card";
 import PillButton from "./PillButton";
 import Typography from "./Typography";
 
-/** Asks before something is lost. An `error` shows inside, since a modal covers the toasts. */
+/**
+ * Asks before something is lost. An `error` shows inside, since a modal covers the toasts. Leave the
+ * screen only from `onGone`: dismissing two modals at once can freeze iOS.
+ */
 export default function ConfirmDialog({
   visible,
   title,
@@ -17,12 +21,20 @@ export default function ConfirmDialog({
   cancelLabel,
   onConfirm,
   onCancel,
+  onGone,
   busy,
 }) {
   const { t } = useTranslation();
-  if (!visible) return null;
+  const wasVisible = useRef(false);
+  // Android alone has no onDismiss, and closes its modal at once.
+  useEffect(() => {
+    if (Platform.OS === "android" && wasVisible.current && !visible) onGone?.();
+    wasVisible.current = visible;
+  });
   return (
     <Modal
+      visible={visible}
+      onDismiss={onGone}
       transparent
       statusBarTranslucent
       aria-label={title}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSessionStore } from "../../stores/sessionStore";
 import ConfirmDialog from "./ConfirmDialog";
@@ -9,6 +9,7 @@ export default function DiscardGuard({ when }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
+  const confirmedAction = useRef(null);
   usePreventRemove(when, ({ data }) => {
     // Once the session has ended there is nothing to stay for: the form could not be sent.
     if (useSessionStore.getState().expired) navigation.dispatch(data.action);
@@ -22,9 +23,10 @@ export default function DiscardGuard({ when }) {
       confirmLabel={t("dialogs.discard")}
       cancelLabel={t("dialogs.keepEditing")}
       onConfirm={() => {
+        confirmedAction.current = heldAction;
         setHeldAction(null);
-        navigation.dispatch(heldAction);
       }}
+      onGone={() => confirmedAction.current && navigation.dispatch(confirmedAction.current)}
       onCancel={() => setHeldAction(null)}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { entryAt } from "@nightlife/domain/scene/timeline.js";
-import { selectHour, selectTable, selectWheel, useCityStore } from "../../stores/cityStore";
+import { useShownNight } from "../../hooks/useNight";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 import { distanceText } from "../../utils/wording";
 import CardList from "../ui/CardList";
@@ -23,8 +23,7 @@ export default function VenueSheet({
   ...states
 }) {
   const position = useLocationStore(selectPosition);
-  const table = useCityStore(selectTable);
-  const hour = useCityStore((state) => (atNow ? selectWheel(state)?.[0] : selectHour(state)));
+  const { table, wheel, step } = useShownNight();
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -38,7 +37,7 @@ export default function VenueSheet({
         data={venues}
         renderItem={({ item }) => (
           <VenueRow
-            entry={entryAt(table, hour, table.rowById.get(item.id))}
+            entry={entryAt(table, wheel[atNow ? 0 : step], table.rowById.get(item.id))}
             place={distanceText(position, item)}
             address={header && item.address}
             onPress={onPick}

@@ -2,7 +2,7 @@ import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { formatClock, weekdayOf } from "@nightlife/domain/time.js";
-import { chooseStep, selectStep, useCityStore } from "../../stores/cityStore";
+import { chooseHour } from "../../stores/cityStore";
 import { cityName } from "../../utils/wording";
 import HourWheel from "./HourWheel";
 import WheelShortcut, { SHORTCUT_WIDTH } from "./WheelShortcut";
@@ -10,11 +10,10 @@ import WheelShortcut, { SHORTCUT_WIDTH } from "./WheelShortcut";
 const MARGIN = 8;
 
 /** The hour wheel in the time of the city on screen, between shortcuts to Now and to the peak. */
-function CityWheel({ city, wheel, areaScores }) {
+function CityWheel({ city, minute, step, wheel, areaScores }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const step = useCityStore(selectStep);
-  const minute = useCityStore((state) => state.minute);
+  const chooseStep = (chosen) => chooseHour(wheel[chosen]);
   const zone = city.timezone;
   const hours = useMemo(
     () =>

@@ -11,7 +11,7 @@ import Typography from "../../components/ui/Typography";
 import { ArrowLeftIcon } from "../../constants/icons";
 import { COLORS, GUTTER, RADII } from "../../constants/theme";
 import { updateFix } from "../../flows/placement";
-import { usePreferencesStore } from "../../stores/preferencesStore";
+import { finishOnboarding } from "../../stores/preferencesStore";
 
 const CARDS = [
   { topic: "heat", Picture: HeatPicture },
@@ -28,7 +28,7 @@ export default function OnboardingScreen({ navigation, route }) {
 
   function finish() {
     if (route.name === "Replay") navigation.goBack();
-    else usePreferencesStore.setState({ onboarded: true });
+    else finishOnboarding();
     updateFix({ ask: true });
   }
 

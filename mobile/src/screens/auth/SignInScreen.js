@@ -11,7 +11,7 @@ import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
 import Typography from "../../components/ui/Typography";
 import { COLORS } from "../../constants/theme";
-import { register, signIn, takeInterruptedAction } from "../../flows/account";
+import { dropInterruptedAction, register, resumeAfterSignIn, signIn } from "../../flows/account";
 import { failureText } from "../../utils/failureText";
 
 const MODES = {
@@ -31,13 +31,9 @@ export default function SignInScreen({ navigation }) {
   const { mutate, isPending, error, reset } = useMutation({ mutationFn: (values) => send(values) });
 
   // Someone who backs out must not have that action run at a later sign-in.
-  useEffect(() => navigation.addListener("beforeRemove", takeInterruptedAction), [navigation]);
+  useEffect(() => navigation.addListener("beforeRemove", dropInterruptedAction), [navigation]);
 
-  function resume() {
-    const action = takeInterruptedAction();
-    navigation.goBack();
-    action?.();
-  }
+  const resume = () => resumeAfterSignIn(navigation.goBack);
 
   function showRefusal(failure) {
     const field = FIELD_OF_REFUSAL[failure.code];

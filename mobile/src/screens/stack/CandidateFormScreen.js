@@ -13,20 +13,22 @@ import FormScroll from "../../components/ui/FormScroll";
 import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
 import { TrashIcon } from "../../constants/icons";
-import { notify } from "../../lib/notify";
+import { useKeptForm } from "../../hooks/useKeptDraft";
 import { curatorService } from "../../services/curatorService";
-import { useSessionStore } from "../../stores/sessionStore";
 import { failureText } from "../../utils/failureText";
+import { notify } from "../../utils/notify";
 
 export default function CandidateFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const city = route.params?.city;
   const [asking, setAsking] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(candidateInput),
     defaultValues: { name: city?.name ?? "", country: city?.country ?? "" },
   });
 
+  const { control, handleSubmit, formState } = form;
+  useKeptForm(form);
   const save = useMutation({
     mutationFn: (values) =>
       city ? curatorService.editCity(city.id, values) : curatorService.createCity(values),
@@ -34,19 +36,14 @@ export default function CandidateFormScreen({ navigation, route }) {
   });
   const remove = useMutation({
     mutationFn: () => curatorService.removeCity(city.id),
-    onSuccess: () => {
-      // The curator's own vote is freed with the others.
-      if (useSessionStore.getState().voteCityId === city.id)
-        useSessionStore.setState({ voteCityId: null });
-      notify.success(t("curator.candidate.removed"));
-    },
+    onSuccess: () => notify.success(t("curator.candidate.removed")),
   });
   const submit = handleSubmit((values) => save.mutate(values));
   const finished = save.isSuccess || remove.isSuccess;
 
   useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [finished, navigation]);
+    if (save.isSuccess) navigation.goBack();
+  }, [save.isSuccess, navigation]);
 
   return (
     <Page title={t(city ? "curator.candidate.editTitle" : "curator.candidate.newTitle")}>
@@ -89,6 +86,7 @@ export default function CandidateFormScreen({ navigation, route }) {
         confirmLabel={t("curator.candidate.removeConfirm")}
         busy={remove.isPending}
         onConfirm={remove.mutate}
+        onGone={() => finished && navigation.goBack()}
         onCancel={() => {
           setAsking(false);
           remove.reset();

@@ -8,17 +8,15 @@ import Sheet from "../../components/ui/Sheet";
 import { CheckIcon, MapPinIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
 import { jumpToCity } from "../../flows/placement";
-import { selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
+import { useCatalogue } from "../../queries/catalogue";
 import { useCityStore } from "../../stores/cityStore";
-import { useConnectionStore } from "../../stores/connectionStore";
 import { failureText } from "../../utils/failureText";
 import { cityName } from "../../utils/wording";
 
 export default function CityPickerScreen({ navigation }) {
   const { t } = useTranslation();
-  const cities = useCatalogueStore(selectLiveCities);
-  const shownId = useCityStore((state) => state.city?.id);
-  const failure = useConnectionStore((state) => state.failure);
+  const { liveCities: cities, failure } = useCatalogue();
+  const shownId = useCityStore((state) => state.cityId);
   const [openedOn] = useState(shownId);
   // A late fix has answered the question.
   useEffect(() => {

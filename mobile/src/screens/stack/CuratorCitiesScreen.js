@@ -1,4 +1,3 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/ui/Card";
 import CardList from "../../components/ui/CardList";
@@ -6,19 +5,14 @@ import LinkRow from "../../components/ui/LinkRow";
 import Page from "../../components/ui/Page";
 import RoundButton from "../../components/ui/RoundButton";
 import { PlusIcon, VoteIcon } from "../../constants/icons";
-import { refreshMap } from "../../flows/refresh";
-import { selectCandidates, useCatalogueStore } from "../../stores/catalogueStore";
+import { useFreshVotes } from "../../hooks/useVote";
+import { useCatalogue } from "../../queries/catalogue";
 import { joined } from "../../utils/wording";
-
-// The map's refresh brings the votes, and raises the "Last updated" banner when it fails.
-function refreshVotes() {
-  refreshMap();
-}
 
 export default function CuratorCitiesScreen({ navigation }) {
   const { t } = useTranslation();
-  const candidates = useCatalogueStore(selectCandidates);
-  useFocusEffect(refreshVotes);
+  const { candidates } = useCatalogue();
+  useFreshVotes();
 
   const add = {
     label: t("curator.cities.add"),

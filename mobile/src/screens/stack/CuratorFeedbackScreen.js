@@ -4,13 +4,18 @@ import CardList from "../../components/ui/CardList";
 import Page from "../../components/ui/Page";
 import { InboxIcon } from "../../constants/icons";
 import { usePagedList } from "../../hooks/usePagedList";
+import { accountKey } from "../../queries/account";
 import { curatorService } from "../../services/curatorService";
 
 const renderFeedback = ({ item }) => <InboxCard feedback={item} />;
 
 export default function CuratorFeedbackScreen() {
   const { t } = useTranslation();
-  const list = usePagedList(["feedback", "inbox"], curatorService.feedbackPage, "feedback");
+  const list = usePagedList(
+    accountKey("feedback", "inbox"),
+    curatorService.feedbackPage,
+    "feedback",
+  );
   return (
     <Page title={t("curator.inbox.title")}>
       <CardList

@@ -5,14 +5,14 @@ import ListRow from "../../components/ui/ListRow";
 import Page from "../../components/ui/Page";
 import { LightbulbIcon } from "../../constants/icons";
 import { usePagedList } from "../../hooks/usePagedList";
+import { accountKey } from "../../queries/account";
 import { curatorService } from "../../services/curatorService";
-import { useCityStore } from "../../stores/cityStore";
-import { momentText } from "../../utils/wording";
+import { momentText, shownZone } from "../../utils/wording";
 
 export default function CuratorProposalsScreen() {
   const { t } = useTranslation();
-  const zone = useCityStore(({ city }) => city?.timezone ?? "UTC");
-  const list = usePagedList(["curator", "proposals"], curatorService.proposalPage, "proposals");
+  const zone = shownZone();
+  const list = usePagedList(accountKey("proposals"), curatorService.proposalPage, "proposals");
   return (
     <Page title={t("curator.proposals.title")}>
       <CardList

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import CuratorVenueRow from "../../components/curator/CuratorVenueRow";
 import CardList from "../../components/ui/CardList";
-import ChipGroup from "../../components/ui/ChipGroup";
+import ChoiceChips from "../../components/ui/ChoiceChips";
 import Page from "../../components/ui/Page";
 import RoundButton from "../../components/ui/RoundButton";
 import TextField from "../../components/ui/TextField";
@@ -11,7 +11,7 @@ import Typography from "../../components/ui/Typography";
 import { MapPinIcon, PlusIcon, SearchXIcon } from "../../constants/icons";
 import { GUTTER } from "../../constants/theme";
 import { useCuratorVenues } from "../../hooks/useCuratorVenues";
-import { selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
+import { useCatalogue } from "../../queries/catalogue";
 import { useCityStore } from "../../stores/cityStore";
 import { cityName } from "../../utils/wording";
 
@@ -19,15 +19,15 @@ const renderVenue = ({ item }) => <CuratorVenueRow venue={item} />;
 
 export default function CuratorVenuesScreen({ navigation }) {
   const { t } = useTranslation();
-  const cities = useCatalogueStore(selectLiveCities);
-  const [chosenId, setChosenId] = useState(() => useCityStore.getState().city?.id);
+  const { liveCities: cities } = useCatalogue();
+  const [chosenId, setChosenId] = useState(null);
   const [query, setQuery] = useState("");
-  const cityId = chosenId ?? cities[0]?.id;
+  const cityId = useCityStore((state) => chosenId ?? state.cityId) ?? cities[0]?.id;
   const list = useCuratorVenues(cityId, query);
 
   const add = {
     label: t("curator.venues.add"),
-    onPress: () => navigation.navigate("VenueForm", { cityId }),
+    onPress: () => navigation.navigate("VenueEditor", { cityId }),
   };
   const empty = query.trim()
     ? {
@@ -48,7 +48,7 @@ export default function CuratorVenuesScreen({ navigation }) {
         empty={empty}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ChipGroup
+            <ChoiceChips
               label={t("curator.venues.city")}
               options={cities.map((city) => ({ value: city.id, label: cityName(city) }))}
               value={cityId}

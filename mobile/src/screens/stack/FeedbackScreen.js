@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,17 +11,18 @@ import PillButton from "../../components/ui/PillButton";
 import Typography from "../../components/ui/Typography";
 import { MessageSquareIcon, TrashIcon } from "../../constants/icons";
 import { usePagedList } from "../../hooks/usePagedList";
-import { notify } from "../../lib/notify";
+import { refresh } from "../../lib/queryClient";
+import { accountKey } from "../../queries/account";
 import { feedbackService } from "../../services/feedbackService";
+import { notify } from "../../utils/notify";
 
-const QUERY_KEY = ["feedback", "own"];
+const QUERY_KEY = accountKey("feedback", "own");
 
 export default function FeedbackScreen({ route }) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const list = usePagedList(QUERY_KEY, feedbackService.page, "feedback");
   const [idToDelete, setIdToDelete] = useState(null);
-  const reload = () => queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+  const reload = () => refresh({ queryKey: QUERY_KEY });
   const deletion = useMutation({
     mutationFn: feedbackService.remove,
     onError: notify.failure,

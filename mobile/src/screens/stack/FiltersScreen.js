@@ -8,21 +8,21 @@ import {
   isListedAnywhere,
 } from "@nightlife/domain/filters.js";
 import { CLOSED } from "@nightlife/domain/levels.js";
-import ChipGroup from "../../components/ui/ChipGroup";
+import ChoiceChips from "../../components/ui/ChoiceChips";
 import ListRow from "../../components/ui/ListRow";
 import PillButton from "../../components/ui/PillButton";
 import Sheet from "../../components/ui/Sheet";
 import Typography from "../../components/ui/Typography";
 import { ClockIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
+import { useShownNight } from "../../hooks/useNight";
 import { aimAtMatches } from "../../stores/cameraStore";
-import { selectHour, useCityStore } from "../../stores/cityStore";
 import { applyFilters, usePreferencesStore } from "../../stores/preferencesStore";
 
 export default function FiltersScreen({ navigation }) {
   const { t } = useTranslation();
-  const venues = useCityStore((state) => state.venues);
-  const hour = useCityStore(selectHour);
+  const { table, hour } = useShownNight();
+  const venues = table?.venues;
   const applied = usePreferencesStore((state) => state.filters);
   const [draft, setDraft] = useState(applied);
   // A group with a chosen chip stays open, so that the chip can be cleared.
@@ -77,7 +77,7 @@ export default function FiltersScreen({ navigation }) {
         }
       />
       {FILTER_GROUPS.filter((group) => !folded.includes(group)).map(({ key, field, values }) => (
-        <ChipGroup
+        <ChoiceChips
           key={key}
           multiple
           label={t(`traitGroups.${field}`)}

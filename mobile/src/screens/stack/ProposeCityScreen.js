@@ -13,16 +13,19 @@ import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
 import Typography from "../../components/ui/Typography";
 import { COLORS } from "../../constants/theme";
-import { notify } from "../../lib/notify";
+import { useKeptForm } from "../../hooks/useKeptDraft";
 import { voteService } from "../../services/voteService";
 import { failureText } from "../../utils/failureText";
+import { notify } from "../../utils/notify";
 
 export default function ProposeCityScreen({ navigation }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(proposalInput),
     defaultValues: { text: "" },
   });
+  const { control, handleSubmit, formState } = form;
+  useKeptForm(form);
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: voteService.propose,
     onSuccess: () => notify.success(t("proposal.sent")),

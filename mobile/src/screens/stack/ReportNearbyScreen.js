@@ -5,14 +5,14 @@ import SettingsButton, { isFixedInSettings } from "../../components/venue/Settin
 import VenueSheet from "../../components/venue/VenueSheet";
 import { MapPinOffIcon } from "../../constants/icons";
 import { startReport } from "../../flows/reporting";
+import { useShownNight } from "../../hooks/useNight";
 import { useReporterPosition } from "../../hooks/useReporterPosition";
-import { selectTable, useCityStore } from "../../stores/cityStore";
 import { lengthText } from "../../utils/wording";
 
 /** Every venue that can be reported from here, whatever its score and the filters. */
 export default function ReportNearbyScreen() {
   const { t } = useTranslation();
-  const table = useCityStore(selectTable);
+  const { table } = useShownNight();
   const { position, error, retry } = useReporterPosition();
   const venues = useMemo(
     () => table && position && venuesInReportRange(position, table.venues),

@@ -15,24 +15,26 @@ import SettingsButton, { isFixedInSettings } from "../../components/venue/Settin
 import { CheckIcon, MapPinIcon } from "../../constants/icons";
 import { BAND_COLORS, COLORS, RADII } from "../../constants/theme";
 import { sendReport } from "../../flows/reporting";
+import { useKeptDraft } from "../../hooks/useKeptDraft";
 import { useReporterPosition } from "../../hooks/useReporterPosition";
 import { useVenueNight } from "../../hooks/useVenueNight";
 import { showTab } from "../../lib/navigation";
-import { notify } from "../../lib/notify";
-import { selectIsDemo, useCatalogueStore } from "../../stores/catalogueStore";
-import { chooseStep } from "../../stores/cityStore";
-import { useLocationStore } from "../../stores/locationStore";
+import { useCatalogue } from "../../queries/catalogue";
+import { chooseHour } from "../../stores/cityStore";
+import { pretendAt } from "../../stores/locationStore";
 import { levelText, sourceText } from "../../utils/evidenceWording";
 import { failureText } from "../../utils/failureText";
+import { notify } from "../../utils/notify";
 import { joined } from "../../utils/wording";
 
 export default function ReportScreen({ navigation, route }) {
   const { endsOnMap } = route.params;
   // The listed one, in case a curator has moved its pin since the sheet opened.
-  const { venue, hours } = useVenueNight(route.params.venue);
+  const { venue, city, hours } = useVenueNight(route.params.venue);
   const { t } = useTranslation();
   const [level, setLevel] = useState(null);
-  const demo = useCatalogueStore(selectIsDemo);
+  useKeptDraft(() => level, setLevel);
+  const { isDemo } = useCatalogue();
   const { position } = useReporterPosition();
   const far = position && !isInReportRange(position, venue);
   const { mutate, reset, error, isPending } = useMutation({
@@ -48,7 +50,7 @@ export default function ReportScreen({ navigation, route }) {
       if (!navigation.isFocused()) return;
       if (!endsOnMap) return navigation.goBack();
       // What the report did shows at Now only.
-      chooseStep(0);
+      chooseHour(null);
       showTab("Map");
     },
   });
@@ -57,7 +59,7 @@ export default function ReportScreen({ navigation, route }) {
   const problem = refusal ?? (far && !isPending ? { code: "too_far" } : null);
 
   function standHere() {
-    useLocationStore.setState({ standIn: { lat: venue.lat, lon: venue.lon } });
+    pretendAt(venue);
     reset();
   }
 
@@ -71,9 +73,9 @@ export default function ReportScreen({ navigation, route }) {
 
   const footer = (
     <View style={styles.footer}>
-      {problem && <Callout text={failureText(problem)} />}
+      {problem && <Callout text={failureText(problem, city.timezone)} />}
       {isFixedInSettings(problem) && <SettingsButton />}
-      {demo && (far || !position) && (
+      {isDemo && (far || !position) && (
         <PillButton
           compact
           tone="caution"

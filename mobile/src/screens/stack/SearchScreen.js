@@ -8,15 +8,15 @@ import VenueSheet from "../../components/venue/VenueSheet";
 import { SearchXIcon } from "../../constants/icons";
 import { GUTTER } from "../../constants/theme";
 import { openVenue } from "../../flows/venues";
+import { useShownNight } from "../../hooks/useNight";
 import { useCameraStore } from "../../stores/cameraStore";
-import { selectTable, useCityStore } from "../../stores/cityStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 import { cityName } from "../../utils/wording";
 
 /** Finds a venue of the city on screen, whatever the filters, with no call. */
 export default function SearchScreen() {
   const { t } = useTranslation();
-  const table = useCityStore(selectTable);
+  const { table } = useShownNight();
   const [query, setQuery] = useState("");
   // Taken once, so that the list does not reshuffle as the user walks.
   const [origin] = useState(() => {

@@ -12,28 +12,24 @@ import VenueFacts from "../../components/venue/VenueFacts";
 import { HeartIcon, MapPinIcon, MessageSquareIcon, NavigationIcon } from "../../constants/icons";
 import { COLORS, MAP_SHEET_SHARE } from "../../constants/theme";
 import { asMember } from "../../flows/account";
-import { setFavourite } from "../../flows/favourites";
 import { startReport } from "../../flows/reporting";
 import { showVenueOnMap } from "../../flows/venues";
 import { useFavourites } from "../../hooks/useFavourites";
 import { useVenueNight } from "../../hooks/useVenueNight";
 import { openDirections } from "../../lib/directions";
 import { openScreen } from "../../lib/navigation";
-import { notify } from "../../lib/notify";
-import { liveCityById } from "../../stores/catalogueStore";
-import { useCityStore } from "../../stores/cityStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 import { failureText } from "../../utils/failureText";
 import { doorText } from "../../utils/hoursWording";
+import { notify } from "../../utils/notify";
 import { distanceText, joined } from "../../utils/wording";
 
 export default function VenueDetailScreen({ route }) {
   const { t } = useTranslation();
   const { onMap } = route.params;
-  const { venue, hours, step, failure } = useVenueNight(route.params.venue);
-  const now = useCityStore((state) => state.minute);
+  const { venue, city, now, hours, step, failure } = useVenueNight(route.params.venue);
   const position = useLocationStore(selectPosition);
-  const { favourites } = useFavourites(true);
+  const { favourites, setFavourite } = useFavourites(true);
   const unlisted = hours === null;
   const saved = Boolean(favourites?.items.some((item) => item.venue.id === venue.id));
 
@@ -75,7 +71,7 @@ export default function VenueDetailScreen({ route }) {
       share={onMap ? MAP_SHEET_SHARE : 1}
       clear={onMap}
     >
-      <StaleBanner />
+      <StaleBanner cityId={venue.cityId} />
       {hours === undefined &&
         (failure ? <Callout text={failureText(failure)} /> : <RowsSkeleton across />)}
       {hours && <VenueCrowd hours={hours} step={step} now={now} />}
@@ -88,10 +84,7 @@ export default function VenueDetailScreen({ route }) {
           onPress={() => showVenueOnMap(venue)}
         />
       )}
-      <VenueFacts
-        venue={venue}
-        weekMinute={weekMinuteOf(now, liveCityById(venue.cityId)?.timezone ?? "UTC")}
-      />
+      <VenueFacts venue={venue} weekMinute={weekMinuteOf(now, city?.timezone ?? "UTC")} />
       <PillButton
         compact
         tone="neutral"

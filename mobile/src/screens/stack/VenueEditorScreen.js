@@ -16,11 +16,11 @@ import Tag from "../../components/ui/Tag";
 import { ArchiveIcon, Building2Icon } from "../../constants/icons";
 import { COLORS, GUTTER, TONES } from "../../constants/theme";
 import { useVenueEditor } from "../../hooks/useVenueEditor";
-import { liveCityById } from "../../stores/catalogueStore";
+import { liveCityById } from "../../queries/catalogue";
 import { failureText } from "../../utils/failureText";
 import { cityName } from "../../utils/wording";
 
-export default function VenueFormScreen({ navigation, route }) {
+export default function VenueEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [city] = useState(() => liveCityById(route.params.cityId));
   const { form, venue, finished, unsaved, busy, failure, save, setStatus } = useVenueEditor(

@@ -1,12 +1,9 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import CandidateCard from "../../components/cities/CandidateCard";
-import LinkRow from "../../components/ui/LinkRow";
 import Card from "../../components/ui/Card";
 import CardList from "../../components/ui/CardList";
+import LinkRow from "../../components/ui/LinkRow";
 import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
 import Typography from "../../components/ui/Typography";
@@ -14,12 +11,10 @@ import { LightbulbIcon, MapPinIcon, VoteIcon } from "../../constants/icons";
 import { GUTTER } from "../../constants/theme";
 import { asMember } from "../../flows/account";
 import { jumpToCity } from "../../flows/placement";
-import { refreshCatalogue } from "../../flows/refresh";
-import { voteFor } from "../../flows/voting";
+import { useFreshVotes, useVote } from "../../hooks/useVote";
 import { openScreen, showTab } from "../../lib/navigation";
-import { selectCandidates, selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
+import { useCatalogue } from "../../queries/catalogue";
 import { useCityStore } from "../../stores/cityStore";
-import { useSessionStore } from "../../stores/sessionStore";
 import { countryName } from "../../utils/countryName";
 import { cityName, joined } from "../../utils/wording";
 
@@ -30,15 +25,10 @@ function showCity(city) {
 
 export default function CitiesScreen() {
   const { t } = useTranslation();
-  const loaded = useCatalogueStore((state) => state.databaseId !== null);
-  const liveCities = useCatalogueStore(selectLiveCities);
-  const candidates = useCatalogueStore(selectCandidates);
-  const shownId = useCityStore((state) => state.city?.id);
-  const voteCityId = useSessionStore((state) => state.voteCityId);
-  const { mutate: refresh, error } = useMutation({ mutationFn: refreshCatalogue });
-  const voting = useMutation({ mutationFn: voteFor });
-
-  useFocusEffect(useCallback(() => refresh(), [refresh]));
+  const { loaded, liveCities, candidates, failure } = useCatalogue();
+  const shownId = useCityStore((state) => state.cityId);
+  const { voteCityId, voteFor, isPending } = useVote();
+  useFreshVotes();
 
   const header = (
     <View style={styles.header}>
@@ -75,8 +65,7 @@ export default function CitiesScreen() {
     <Page tab title={t("tabs.Cities")}>
       <CardList
         data={loaded ? candidates : undefined}
-        error={error}
-        onRetry={refresh}
+        error={failure}
         empty={{ icon: VoteIcon, title: t("cities.emptyTitle"), detail: t("cities.emptyDetail") }}
         ListHeaderComponent={loaded ? header : null}
         ListFooterComponent={loaded ? footer : null}
@@ -84,8 +73,8 @@ export default function CitiesScreen() {
           <CandidateCard
             city={item}
             chosen={item.id === voteCityId}
-            disabled={voting.isPending}
-            onVote={voting.mutate}
+            disabled={isPending}
+            onVote={voteFor}
           />
         )}
       />

@@ -1,5 +1,6 @@
+import { useNavigationState } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { citiesInView } from "@nightlife/domain/scene/camera.js";
 import BusiestStrip from "../../components/map/BusiestStrip";
 import MapCanvas from "../../components/map/MapCanvas";
@@ -12,39 +13,50 @@ import { COLORS, GUTTER, MAP_COLORS, RADII } from "../../constants/theme";
 import { useCameraAim } from "../../hooks/useCameraAim";
 import { useMapNotice } from "../../hooks/useMapNotice";
 import { useMapPresses } from "../../hooks/useMapPresses";
+import { useShownNight } from "../../hooks/useNight";
 import { useScene } from "../../hooks/useScene";
-import { followMap, useCameraStore } from "../../stores/cameraStore";
-import { selectLiveCities, useCatalogueStore } from "../../stores/catalogueStore";
-import { useCityStore } from "../../stores/cityStore";
+import { useCatalogue } from "../../queries/catalogue";
+import { followMap, holdCamera, useCameraStore } from "../../stores/cameraStore";
 import { selectPosition, useLocationStore } from "../../stores/locationStore";
 
 export default function MapScreen({ navigation }) {
   const [size, setSize] = useState(null);
-  const city = useCityStore((state) => state.city);
-  const now = useCityStore((state) => state.minute);
+  // Not useIsFocused, which a sheet clears too.
+  const isSelected = useNavigationState(({ routes, index }) => routes[index].name === "Map");
+  const night = useShownNight();
+  const { city, now, failure, hasScores } = night;
   const move = useCameraStore((state) => state.move);
-  const cities = useCatalogueStore(selectLiveCities);
+  const { liveCities: cities } = useCatalogue();
   const position = useLocationStore(selectPosition);
   const pretending = useLocationStore((state) => state.standIn !== null);
   const searched = useLocationStore((state) => state.searched);
-  const shown = useScene(size, position);
+  const shown = useScene(night, size, position);
   const { view, wheel, hour, frame, scene, areaScores } = shown;
 
+  const isLoaded = hasScores && scene;
   const inView = view ? citiesInView(view, cities) : [];
   const isCityInView = inView.some(({ id }) => id === city?.id);
   const needsCity = !city && searched && cities.length > 0;
   const notice = useMapNotice({
     ...shown,
     city,
+    failure,
+    hasScores,
     cityInView: isCityInView ? city : inView[0],
     needsCity,
   });
-  const { pressPin, pressCluster, listAll } = useMapPresses(shown);
+  const { pressPin, pressUser, pressCluster, listAll } = useMapPresses(shown);
   useCameraAim({ ...shown, isCityInView });
 
   useEffect(() => {
-    if (needsCity) navigation.navigate("CityPicker");
+    if (needsCity && navigation.isFocused()) navigation.navigate("CityPicker");
   }, [needsCity, navigation]);
+
+  // A phone destroys a hidden tab's map, so it is mounted anew on the camera that it left.
+  const hasMap = isSelected || Platform.OS === "web";
+  useEffect(() => {
+    if (!hasMap) holdCamera();
+  }, [hasMap]);
 
   const measure = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setSize({ width: layout.width, height: layout.height });
@@ -52,7 +64,7 @@ export default function MapScreen({ navigation }) {
   return (
     <View style={styles.screen}>
       <View testID="map-frame" style={styles.map} onLayout={measure}>
-        {move && size && (
+        {hasMap && move && size && (
           <MapCanvas
             scene={scene}
             now={now}
@@ -63,18 +75,20 @@ export default function MapScreen({ navigation }) {
             onCameraChange={followMap}
             onPinPress={pressPin}
             onClusterPress={pressCluster}
+            onUserPress={pressUser}
           />
         )}
         <MapControls
           city={isCityInView ? city : null}
           hasVenues={frame?.selection.table.venues.length > 0}
-          nothingLive={scene?.inViewCount > 0 && !scene.hasLive}
+          ahead={night.step > 0}
+          nothingLive={hour?.hasData && scene?.inViewCount > 0 && !scene.hasLive}
         />
       </View>
       <View style={styles.dock}>
         <View style={styles.summary}>
           {notice && <MapNotice {...notice} />}
-          {!notice && scene && (
+          {!notice && isLoaded && (
             <BusiestStrip
               busiest={scene.busiest}
               assumedClosedCount={scene.assumedClosedCount}
@@ -84,14 +98,22 @@ export default function MapScreen({ navigation }) {
               onListAll={listAll}
             />
           )}
-          {!notice && !scene && (
+          {!notice && !isLoaded && (
             <View style={styles.loading}>
               <RowsSkeleton across />
             </View>
           )}
         </View>
         <View style={styles.wheel}>
-          {areaScores && <CityWheel city={city} wheel={wheel} areaScores={areaScores} />}
+          {areaScores && (
+            <CityWheel
+              city={city}
+              minute={now}
+              step={night.step}
+              wheel={wheel}
+              areaScores={areaScores}
+            />
+          )}
         </View>
       </View>
     </View>

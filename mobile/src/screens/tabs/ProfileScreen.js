@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { Linking, ScrollView, StyleSheet } from "react-native";
 import { LOCALES } from "@nightlife/domain/inputs.js";
 import DeleteAccountRow from "../../components/profile/DeleteAccountRow";
-import LinkRow from "../../components/ui/LinkRow";
 import Callout from "../../components/ui/Callout";
 import Card from "../../components/ui/Card";
-import ChipGroup from "../../components/ui/ChipGroup";
+import ChoiceChips from "../../components/ui/ChoiceChips";
+import LinkRow from "../../components/ui/LinkRow";
 import ListRow from "../../components/ui/ListRow";
 import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
@@ -13,6 +13,7 @@ import Typography from "../../components/ui/Typography";
 import {
   Building2Icon,
   InboxIcon,
+  InfoIcon,
   LightbulbIcon,
   LogInIcon,
   LogOutIcon,
@@ -22,13 +23,18 @@ import {
   UserIcon,
 } from "../../constants/icons";
 import { GUTTER, TONES } from "../../constants/theme";
-import { asMember, chooseLanguage, signOut } from "../../flows/account";
+import { asMember, chooseLanguage } from "../../flows/account";
+import { signOut } from "../../flows/session";
 import { openScreen } from "../../lib/navigation";
+import { useProfile } from "../../queries/account";
 import { useSessionStore } from "../../stores/sessionStore";
+import { notify } from "../../utils/notify";
 
 // Each in its own language, so that it can be found from any other.
 const LANGUAGE_NAMES = { en: "English", fr: "Français", uk: "Українська" };
 const LANGUAGES = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
+
 const CURATOR_LINKS = [
   { screen: "CuratorVenues", topic: "venues", icon: MapPinIcon },
   { screen: "CuratorFeedback", topic: "inbox", icon: InboxIcon },
@@ -38,7 +44,7 @@ const CURATOR_LINKS = [
 
 export default function ProfileScreen() {
   const { t, i18n } = useTranslation();
-  const user = useSessionStore((state) => state.user);
+  const { user } = useProfile();
   const expired = useSessionStore((state) => state.expired);
   return (
     <Page tab title={t("tabs.Profile")}>
@@ -74,7 +80,7 @@ export default function ProfileScreen() {
           </Card>
         )}
         <Card>
-          <ChipGroup
+          <ChoiceChips
             label={t("profile.language")}
             options={LANGUAGES}
             value={i18n.language}
@@ -92,6 +98,13 @@ export default function ProfileScreen() {
             title={t("profile.replay")}
             onPress={() => openScreen("Replay")}
           />
+          {PRIVACY_URL ? (
+            <LinkRow
+              icon={InfoIcon}
+              title={t("profile.privacy")}
+              onPress={() => Linking.openURL(PRIVACY_URL).catch(notify.failure)}
+            />
+          ) : null}
         </Card>
         {user && (
           <Card style={styles.rows}>

@@ -16,14 +16,15 @@ const GRADIENT = {
   colorMapSize: 8 * HEAT_CEILING + 1,
 };
 
+/** It is a legacy view, which a build may lack; the markers still work without it. */
+export const hasHeatView = () => UIManager.hasViewManagerConfig(VIEW_NAME);
+
 export default function HeatLayer({ points }) {
   const drawn = useSteadyPoints(points);
   return useMemo(
-    () =>
-      // It is a legacy view, which a build may lack; the markers still work without it.
-      UIManager.hasViewManagerConfig(VIEW_NAME) && (
-        <Heatmap points={[...drawn, ANCHOR]} radius={HEAT_RADIUS} opacity={1} gradient={GRADIENT} />
-      ),
+    () => (
+      <Heatmap points={[...drawn, ANCHOR]} radius={HEAT_RADIUS} opacity={1} gradient={GRADIENT} />
+    ),
     [drawn],
   );
 }

@@ -4,12 +4,19 @@ import NameTag, { TAG_ANCHORS } from "../NameTag";
 import UserDot, { USER_DOT_RADIUS } from "../UserDot";
 import ViewMarker, { CENTRED } from "./ViewMarker";
 
-function UserMarker({ position, pretending }) {
+/** Android has no marker that lets taps through, so this one passes them on. */
+function UserMarker({ position, pretending, onPress }) {
   const { t } = useTranslation();
   const label = t(pretending ? "map.pretend" : "map.you");
   return (
     <>
-      <ViewMarker point={position} anchor={CENTRED} tappable={false} accessibilityLabel={label}>
+      <ViewMarker
+        point={position}
+        anchor={CENTRED}
+        tappable={false}
+        onPress={() => onPress(position)}
+        accessibilityLabel={label}
+      >
         <UserDot />
       </ViewMarker>
       {pretending && (

@@ -1,4 +1,4 @@
-import sketches from "../../../constants/sketches";
+import sketches from "./sketches";
 import { FONTS, MAP_COLORS } from "../../../constants/theme";
 
 const pointOf = (pair) => pair.split(",").map(Number).reverse();
