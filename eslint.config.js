@@ -9,6 +9,12 @@ const forbid = (target, from) => ({
   message: "Imports run mobile → domain ← server.",
 });
 
+// Each may import only those before it, so that no two folders depend on each other.
+const SERVER_FOLDERS =
+  "db limits http cities geocoder venues reports scores live votes favourites feedback accounts operator import demo cli"
+    .split(" ")
+    .map((name) => `./server/${name}`);
+
 const MISSING_IN_HERMES = [
   "toSorted",
   "isWellFormed",
@@ -59,6 +65,11 @@ export default defineConfig([
           zones: [
             forbid("./domain", ["./server", "./mobile"]),
             forbid("./server", "./mobile"),
+            ...SERVER_FOLDERS.slice(0, -1).map((target, at) => ({
+              target,
+              from: SERVER_FOLDERS.slice(at + 1),
+              message: "See SERVER_FOLDERS in eslint.config.js.",
+            })),
             forbid("./mobile", "./server"),
             {
               target: "./mobile/src/lib",

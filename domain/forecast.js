@@ -24,6 +24,8 @@ export function forecastOf({ kind, schedule }, slot, learned, lean) {
   return { reading: typicalScore(kind, slot), grade: forecastGrade(false, lean), lean };
 }
 
+export const WHEEL_MEMBERS = ["forecasts", "ownHistory", "leans"];
+
 /** A venue's entries in a /scores answer, from its evidence for each hour of the wheel. */
 export function wheelRecordOf(hours) {
   const record = { forecasts: hours.map(({ reading }) => Math.max(0, reading)) };

@@ -1,6 +1,6 @@
 import { scoreOfLevel } from "./levels.js";
 import { isOpenAt, isOpenInSlot } from "./schedule.js";
-import { HOUR_MS, MINUTE_MS, slotOf, toIso, weekMinuteOf } from "./time.js";
+import { HOUR_MS, MINUTE_MS, isAhead, slotOf, toIso, weekMinuteOf } from "./time.js";
 
 export const LIVE_WINDOW_MS = 90 * MINUTE_MS;
 // A report's exact time would help to tell who made it.
@@ -40,7 +40,10 @@ export const areFromOnePerson = (reports) =>
 
 function stillCounting(reports, instant, notBefore) {
   return reports.filter(
-    ({ reportedAt }) => reportedAt > instant - LIVE_WINDOW_MS && reportedAt >= notBefore,
+    ({ reportedAt }) =>
+      reportedAt > instant - LIVE_WINDOW_MS &&
+      reportedAt >= notBefore &&
+      !isAhead(reportedAt, instant),
   );
 }
 

@@ -46,12 +46,16 @@ function spansOf(openingHours) {
   return spans;
 }
 
-function assumedHours(kind, { closesBy }) {
-  const [open, usualClose] = usualHoursOf(kind);
-  const close =
-    closesBy && intoNight(closesBy) < closingMinute(open, usualClose) ? closesBy : usualClose;
-  if (close === closesBy && intoNight(close) <= intoNight(open)) return [];
-  return Array.from({ length: 7 }, (_, weekday) => ({ weekday, open, close }));
+/** A period as the city's `closesBy` cuts it short, or null if that leaves nothing. */
+export function withinCurfew({ open, close }, { closesBy }) {
+  if (!closesBy || intoNight(closesBy) >= closingMinute(open, close)) return { open, close };
+  return intoNight(closesBy) > intoNight(open) ? { open, close: closesBy } : null;
+}
+
+function assumedHours(kind, city) {
+  const [open, close] = usualHoursOf(kind);
+  const period = withinCurfew({ open, close }, city);
+  return period ? Array.from({ length: 7 }, (_, weekday) => ({ weekday, ...period })) : [];
 }
 
 function intoNight(clock) {

@@ -1,5 +1,5 @@
-// The short build saves 700 KB in the app. Intl is no option: some phones lack Europe/Kyiv.
-import moment from "moment-timezone/builds/moment-timezone-with-data-10-year-range.js";
+// Intl is no option: some phones lack Europe/Kyiv.
+import moment from "moment-timezone";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -8,6 +8,8 @@ export const DAY_MINUTES = 24 * 60;
 export const WEEK_MINUTES = 7 * DAY_MINUTES;
 export const WEEK_SLOTS = 7 * 24;
 export const WHEEL_STEPS = 13;
+/** How far apart two servers' clocks may be, and both be right. */
+export const CLOCK_SKEW_MS = MINUTE_MS;
 
 // 1 January 1970 was a Thursday, and weeks start on Sunday.
 const EPOCH_WEEK_MINUTE = 4 * DAY_MINUTES;
@@ -15,6 +17,12 @@ const EPOCH_WEEK_MINUTE = 4 * DAY_MINUTES;
 const zones = new Map();
 
 export const isTimeZone = (name) => moment.tz.zone(name) !== null;
+
+/** Whether a mark lies in the future, which only a wrong clock can have made. */
+export const isAhead = (instant, now) => instant > now + CLOCK_SKEW_MS;
+
+/** An ISO 8601 time, on the city's wall clock unless it has an offset. NaN if it is not one. */
+export const parseInstant = (text, zone) => moment.tz(text, moment.ISO_8601, true, zone).valueOf();
 
 export const toIso = (instant) => new Date(instant).toISOString();
 

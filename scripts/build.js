@@ -11,6 +11,7 @@ const APP = path.join(ROOT, "mobile");
 const PREVIEW = path.join(ROOT, "preview");
 const CACHE = path.join(ROOT, "node_modules/.cache/preview");
 const STAMP = path.join(CACHE, "sources.sha256");
+const NOT_SOURCES = /^(\..*|node_modules|test|android|ios)$/;
 const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/;
 
 const sources = hashSources();
@@ -28,10 +29,7 @@ if (isBuiltFrom(sources)) {
 
 function hashSources() {
   const files = [
-    ...["domain/scene", "mobile/src", "mobile/assets", "mobile/public"].flatMap((folder) =>
-      filesIn(folder),
-    ),
-    ...["domain", "mobile"].flatMap((folder) => filesIn(folder, { recursive: false })),
+    ...["domain", "mobile"].flatMap((workspace) => filesIn(workspace, NOT_SOURCES)),
     ...["package-lock.json", "scripts/build.js"].map((file) => path.join(ROOT, file)),
   ];
   const hash = createHash("sha256");

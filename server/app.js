@@ -8,6 +8,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod";
 import { accountRoutes } from "./accounts/routes.js";
+import { userOfToken } from "./accounts/sessions.js";
 import { cityRoutes } from "./cities/routes.js";
 import { Faults } from "./faults.js";
 import { favouriteRoutes } from "./favourites/routes.js";
@@ -17,7 +18,10 @@ import { guardRoutes } from "./http/access.js";
 import { answerError, answerUnreadable } from "./http/errors.js";
 import { healthRoutes } from "./http/health.js";
 import { previewRoutes } from "./http/preview.js";
+import { watchTraffic } from "./http/traffic.js";
 import { createWriter } from "./http/writes.js";
+import { limitPipelining } from "./limits/pipelining.js";
+import { UserPace } from "./limits/userPace.js";
 import { liveRoutes } from "./live/routes.js";
 import { notFound } from "./refusal.js";
 import { reportRoutes } from "./reports/routes.js";
@@ -33,6 +37,7 @@ const API_ROUTES = [
   healthRoutes,
   accountRoutes,
   cityRoutes,
+  mapRoutes,
   venueRoutes,
   reportRoutes,
   favouriteRoutes,
@@ -48,6 +53,8 @@ export async function buildApp({ db, clock, settings, demo = null, logger = fals
     childLoggerFactory: (shared) => shared,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 30_000,
+    // Frees what is held for a client that has stopped reading.
+    connectionTimeout: 60_000,
     trustProxy: settings.trustProxy,
     frameworkErrors: answerError,
     clientErrorHandler: answerUnreadable,
@@ -66,14 +73,13 @@ export async function buildApp({ db, clock, settings, demo = null, logger = fals
   app.decorate("directory", directory).decorate("housekeeping", housekeeping);
   app.addHook("onClose", () => Promise.all([directory.stop(), housekeeping.stop()]));
   const services = {
-    db,
-    clock,
-    settings,
-    demo,
-    directory,
-    faults,
+    ...{ db, clock, settings, demo, directory, faults, housekeeping },
     write: createWriter({ db, clock }),
+    pace: new UserPace({ clock, settings }),
+    userOf: (token) => userOfToken(db, token, clock.now()),
   };
+  app.addHook("onRequest", limitPipelining(clock));
+  watchTraffic(app, services);
 
   await app.register(swagger, {
     transform: jsonSchemaTransform,
@@ -83,20 +89,17 @@ export async function buildApp({ db, clock, settings, demo = null, logger = fals
       components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     },
   });
-  // The map's two big reads get a scope with no hooks, which keeps them near bare node:http.
-  app.register(async (scope) => {
-    guardRoutes(scope, services);
-    mapRoutes(scope, services);
-  });
   app.register(async (scope) => {
     // Any origin may call: sessions travel in a header, never in a cookie.
     await scope.register(cors, {
       methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+      exposedHeaders: "etag",
       strictPreflight: false,
       maxAge: 7200,
     });
-    scope.addHook("onRequest", async (_request, reply) => {
+    scope.addHook("onRequest", (_request, reply, done) => {
       reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
+      done();
     });
     guardRoutes(scope, services);
     for (const addRoutes of API_ROUTES) addRoutes(scope, services);

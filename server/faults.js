@@ -1,9 +1,13 @@
+import { MINUTE_MS } from "#domain/time.js";
 import { loggable } from "./http/errors.js";
 
-/** The background jobs that are failing just now. Each is logged as it fails and as it recovers. */
+const REMARK_AT_MOST_EVERY_MS = 10 * MINUTE_MS;
+
+/** The jobs that are failing just now. Each is logged as it fails and as it recovers. */
 export class Faults {
   #log;
-  #failing = new Set();
+  #failingUntil = new Map();
+  #quietUntil = new Map();
 
   constructor(log) {
     this.#log = log;
@@ -13,16 +17,33 @@ export class Faults {
   async attempt(job, work) {
     try {
       await work();
-      if (this.#failing.delete(job)) this.#log.warn({ job }, "working again");
+      this.recover(job);
       return true;
     } catch (error) {
-      if (!this.#failing.has(job)) this.#log.error({ job, ...loggable(error) }, "failing");
-      this.#failing.add(job);
+      if (!this.#failingUntil.has(job)) this.#log.error({ job, ...loggable(error) }, "failing");
+      this.fail(job, Infinity);
       return false;
     }
   }
 
+  fail(job, forMs) {
+    this.#failingUntil.set(job, performance.now() + forMs);
+  }
+
+  recover(job) {
+    if (this.#failingUntil.delete(job)) this.#log.warn({ job }, "working again");
+  }
+
+  /** Logs what an operator should know, but not each time that it happens. */
+  remark(message, details = {}) {
+    if (performance.now() < this.#quietUntil.get(message)) return;
+    this.#quietUntil.set(message, performance.now() + REMARK_AT_MOST_EVERY_MS);
+    this.#log.warn(details, message);
+  }
+
   list() {
-    return [...this.#failing].sort();
+    return [...this.#failingUntil.keys()]
+      .filter((job) => this.#failingUntil.get(job) > performance.now())
+      .sort();
   }
 }

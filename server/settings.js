@@ -4,6 +4,8 @@ import { z } from "zod";
 const unsetIfEmpty = (schema) =>
   z.preprocess((value) => (value === "" ? undefined : value), schema);
 
+const limitOf = (usual) => unsetIfEmpty(z.coerce.number().int().min(1).default(usual));
+
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const trustedProxies = z.union(
   [
@@ -26,7 +28,10 @@ const environment = z.object({
       .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
       .optional(),
   ),
-  AUTH_ATTEMPTS_PER_MINUTE: unsetIfEmpty(z.coerce.number().int().min(1).default(30)),
+  AUTH_ATTEMPTS_PER_MINUTE: limitOf(30),
+  REGISTRATIONS_PER_DAY: limitOf(50),
+  REPORTED_VENUES_PER_HOUR: limitOf(40),
+  USER_REQUESTS_PER_MINUTE: limitOf(600),
   TRUST_PROXY: unsetIfEmpty(trustedProxies.default(false)),
 });
 
@@ -40,6 +45,9 @@ export function readSettings(variables) {
       ? { url: data.DATABASE_URL }
       : { file: path.resolve(data.NIGHTLIFE_DATA, "nightlife.sqlite") },
     authAttemptsPerMinute: data.AUTH_ATTEMPTS_PER_MINUTE,
+    registrationsPerDay: data.REGISTRATIONS_PER_DAY,
+    reportedVenuesPerHour: data.REPORTED_VENUES_PER_HOUR,
+    userRequestsPerMinute: data.USER_REQUESTS_PER_MINUTE,
     // Only the nearest hop is believed: a client can write any address further left in the header.
     trustProxy: data.TRUST_PROXY === true ? (_address, hop) => hop === 0 : data.TRUST_PROXY,
   };

@@ -63,3 +63,7 @@ test("only real zones are time zones", () => {
     assert.equal(isTimeZone(name), false, name);
   }
 });
+
+test("summer time is still known in 2040", () => {
+  assert.equal(formatClock(Date.parse("2040-07-01T12:00:00Z"), "Europe/Paris"), "14:00");
+});

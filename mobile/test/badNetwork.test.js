@@ -136,3 +136,20 @@ test("a guest who taps the heart offline is told so", async () => {
   await see("You're offline");
   await seeNo("E-mail");
 });
+
+test("a portal's page does not pass for a write's empty answer", async () => {
+  await signedIn();
+  phone.network.spoil("portal");
+  await tap("Le Renard", "Add to favourites");
+  await see("You're offline");
+});
+
+test("a slow call raises the banner, and a socket that comes back fetches what it missed", async () => {
+  const { user, venue } = await signedIn({ role: "curator" });
+  phone.network.spoil(new Promise(() => {}));
+  await see("Last updated 21:10");
+  await server.editVenue(user, venue, { name: "Le Loup" });
+  phone.network.mend();
+  await skip(8000);
+  await see("Le Loup");
+});

@@ -225,3 +225,15 @@ test("the toasts' overlay, which only iOS has, leaves the app to VoiceOver", asy
     Platform.OS === "ios" ? [false] : [],
   );
 });
+
+test("a curator's edit shows with no call", async () => {
+  const { user, venue } = await setScene({ role: "curator" });
+  await launch();
+  await see(/^Usually busy/);
+  await settle();
+  takeCalls();
+  await server.editVenue(user, venue, { name: "Le Loup", kind: "nightclub" });
+  await see("Le Loup");
+  await see(/^Usually quiet/);
+  expect(takeCalls()).toEqual([]);
+});

@@ -97,3 +97,20 @@ test("leaving typed text asks first, and the page closes only after the question
   }
   await see("Sign out");
 });
+
+test("another user gets neither the last one's draft nor their late refusal", async () => {
+  const { user } = await setScene();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await launch({ user, before: ({ network }) => network.spoil(held, /GET \/me/) });
+  await tap("Profile", "Feedback");
+  await type("Message", MESSAGE);
+  await see("Nothing sent yet");
+  await server.call("POST", "/auth/logout", user);
+  await tap("Send feedback", "Sign in");
+  await signIn(await server.signUp("bea"));
+  await see("bea@example.test");
+  release();
+  await settle();
+  await see("bea@example.test");
+});

@@ -4,19 +4,20 @@ import { forGuests, forMembers } from "../http/access.js";
 import { withIsoCreatedAt } from "../http/paging.js";
 import * as records from "../http/records.js";
 import { readVote } from "../votes/queries.js";
-import { countAddressAttempt } from "./attempts.js";
-import { closeSession, openSession } from "./sessions.js";
-import { checkCredentials, deleteUser, registerUser, setLocale } from "./users.js";
+import { closeSession } from "./sessions.js";
+import { register, signIn } from "./signIn.js";
+import { changeUser, deleteUser } from "./users.js";
 
 const session = records.answer({ token: z.string(), user: records.user });
 const profile = records.answer({ user: records.user, voteCityId: id.nullable() });
 
-export function accountRoutes(app, { db, clock, settings, directory, write }) {
-  const signInBy = (findUser) => async (request) => {
-    await countAddressAttempt(db, request.ip, settings.authAttemptsPerMinute, clock.now());
-    const user = await findUser(db, request.body, clock.now());
-    return { token: await openSession(db, user.id, clock.now()), user: withIsoCreatedAt(user) };
-  };
+export function accountRoutes(app, { db, clock, settings, directory, housekeeping, write }) {
+  const signInBy =
+    (enter) =>
+    async ({ ip, body }) => {
+      const { user, token } = await enter(db, { ip, settings }, body, clock.now());
+      return { token, user: withIsoCreatedAt(user) };
+    };
   const profileOf = async (user) => ({
     user: withIsoCreatedAt(user),
     voteCityId: await readVote(db, user.id),
@@ -25,13 +26,13 @@ export function accountRoutes(app, { db, clock, settings, directory, write }) {
   app.post(
     "/auth/register",
     forGuests("Create a goer's account", { body: registerInput, response: session }),
-    signInBy(registerUser),
+    signInBy(register),
   );
 
   app.post(
     "/auth/login",
     forGuests("Sign in", { body: signInInput, response: session }),
-    signInBy(checkCredentials),
+    signInBy(signIn),
   );
 
   app.post(
@@ -52,7 +53,7 @@ export function accountRoutes(app, { db, clock, settings, directory, write }) {
     forMembers("Change the caller's language", { body: profileInput, response: profile }),
     async (request) => {
       const { user, body } = request;
-      await write(request, (trx) => setLocale(trx, user.id, body.locale));
+      await write(request, (trx) => changeUser(trx, user.email, { locale: body.locale }));
       return profileOf({ ...user, locale: body.locale });
     },
   );
@@ -62,6 +63,7 @@ export function accountRoutes(app, { db, clock, settings, directory, write }) {
     forMembers("Delete the caller's account", { response: records.nothing }),
     async (request, reply) => {
       await directory.show(write(request, (trx) => deleteUser(trx, request.user)));
+      await housekeeping.run();
       return reply.code(204).send();
     },
   );

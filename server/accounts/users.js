@@ -1,16 +1,20 @@
 import { hash, verify } from "@node-rs/argon2";
 import { randomId } from "../db/ids.js";
+import { inTransaction } from "../db/transactions.js";
+import { forgetAttempts } from "../limits/attempts.js";
 import { Refusal } from "../refusal.js";
 import { anonymiseReports } from "../reports/queries.js";
 import { moveVote } from "../votes/queries.js";
-import { countAccountAttempt, forgetAccountAttempts } from "./attempts.js";
 
 // Keyboards encode an accented letter in either of two ways.
-const normalised = (password) => password.normalize("NFC");
+export const hashPassword = (password) => hash(password.normalize("NFC"));
+export const isPasswordOf = (user, password) =>
+  verify(user.passwordHash, password.normalize("NFC"));
 
-export async function registerUser(db, { email, password, displayName, locale = "en" }, now) {
-  const passwordHash = await hash(normalised(password));
-  return db
+export const attemptsOn = (email) => `account ${email}`;
+
+export function insertUser(trx, { email, passwordHash, displayName, locale = "en" }, now) {
+  return trx
     .insertInto("users")
     .values({
       id: randomId(),
@@ -26,27 +30,14 @@ export async function registerUser(db, { email, password, displayName, locale = 
     .executeTakeFirstOrThrow(() => new Refusal("email_taken"));
 }
 
-export async function checkCredentials(db, { email, password }, now) {
-  await countAccountAttempt(db, email, now);
-  const user = await db
-    .selectFrom("users")
-    .selectAll()
-    .where("email", "=", email)
-    .executeTakeFirst();
-  if (!user || !(await verify(user.passwordHash, normalised(password))))
-    throw new Refusal("wrong_credentials");
-  await forgetAccountAttempts(db, email);
-  return user;
-}
+export const findUser = (db, email) =>
+  db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
 
-export function setLocale(db, userId, locale) {
-  return db.updateTable("users").set({ locale }).where("id", "=", userId).execute();
-}
-
-export function setRole(db, email, role) {
-  return db
+/** Changes the user with an e-mail, which locks their row, and returns their { id }. */
+export function changeUser(trx, email, changes) {
+  return trx
     .updateTable("users")
-    .set({ role })
+    .set(changes)
     .where("email", "=", email)
     .returning("id")
     .executeTakeFirstOrThrow(
@@ -54,10 +45,13 @@ export function setRole(db, email, role) {
     );
 }
 
+export const setRole = (db, email, role) =>
+  inTransaction(db, (trx) => changeUser(trx, email, { role }));
+
 /** Sessions, favourites, proposals and feedback go with the user's row. */
 export async function deleteUser(trx, { id, email }) {
   await moveVote(trx, id, null);
   await anonymiseReports(trx, id);
-  await forgetAccountAttempts(trx, email);
+  await forgetAttempts(trx, attemptsOn(email));
   await trx.deleteFrom("users").where("id", "=", id).execute();
 }

@@ -1,7 +1,6 @@
-import { isTimeZone } from "#domain/time.js";
 import { foldText } from "#domain/text.js";
 import { randomId } from "../db/ids.js";
-import { Refusal } from "../refusal.js";
+import { Refusal, notFound } from "../refusal.js";
 
 export function cityOfRow(row) {
   const {
@@ -57,16 +56,20 @@ export async function removeCandidate(trx, id) {
   await trx.deleteFrom("cities").where("id", "=", id).execute();
 }
 
-export function launchCity(db, id, place) {
-  if (!isTimeZone(place.timezone)) {
-    throw new Error(`"${place.timezone}" is not a time zone; use a name like Europe/Berlin`);
-  }
-  return db.transaction().execute(async (trx) => {
-    const row = await changeCandidate(trx, id, { ...place, status: "live", voteCount: 0 });
-    await trx.deleteFrom("votes").where("cityId", "=", id).execute();
-    return cityOfRow(row);
-  });
+/** Updates a live city, which locks it until `trx` ends, and returns its row. */
+export function changeLiveCity(trx, id, changes) {
+  return trx
+    .updateTable("cities")
+    .set({ status: "live", ...changes })
+    .where("id", "=", id)
+    .where("status", "=", "live")
+    .returningAll()
+    .executeTakeFirstOrThrow(notFound);
 }
+
+/** Tells every server to build the city's map again. */
+export const raiseRevision = (trx, id) =>
+  changeLiveCity(trx, id, { revision: (column) => column("revision", "+", 1) });
 
 /** Updates a city, which locks it, or refuses if it is not a candidate. */
 export async function changeCandidate(trx, id, changes) {

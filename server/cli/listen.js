@@ -1,4 +1,3 @@
-import "./keepTicksFast.js";
 import { once } from "node:events";
 import { buildApp } from "../app.js";
 

@@ -1,11 +1,23 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import { cityCommand } from "./cityCommand.js";
 import { importCommand } from "./importCommand.js";
+import { reportsCommand } from "./reportsCommand.js";
 import { demoCommand, serveCommand } from "./serveCommands.js";
-import { cityCommand, curatorCommand } from "./staffCommands.js";
+import { statusCommand } from "./statusCommand.js";
+import { curatorCommand, userCommand } from "./userCommands.js";
 
 const program = new Command("nightlife").description("The Nightlife Heat Map server and its tools");
-for (const command of [serveCommand, demoCommand, importCommand, curatorCommand, cityCommand])
+for (const command of [
+  serveCommand,
+  demoCommand,
+  importCommand,
+  statusCommand,
+  curatorCommand,
+  userCommand,
+  reportsCommand,
+  cityCommand,
+])
   program.addCommand(command);
 
 try {

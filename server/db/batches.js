@@ -1,10 +1,8 @@
 // Both engines cap the parameters of one statement; SQLite's cap, 32,766, is the lower.
 const ROWS_PER_STATEMENT = 1000;
 
-export function* inBatches(rows) {
-  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
-    yield rows.slice(at, at + ROWS_PER_STATEMENT);
-  }
+export function* inBatches(rows, size = ROWS_PER_STATEMENT) {
+  for (let at = 0; at < rows.length; at += size) yield rows.slice(at, at + size);
 }
 
 export async function insertAll(db, table, rows) {

@@ -10,11 +10,11 @@ export const IN_MEMORY = { file: MEMORY_FILE };
  * Opens `{ file }` as SQLite or `{ url }` as PostgreSQL, migrated to this release. An optional
  * `patienceMs` says how long a locked or silent database is waited for.
  */
-export async function openDatabase(location) {
+export async function openDatabase(location, onCreated) {
   const dialect = location.url ? postgresDialect(location) : sqliteDialect(location);
   const db = new Kysely({ dialect });
   try {
-    await migrate(db);
+    if (await migrate(db)) onCreated?.();
   } catch (error) {
     await db.destroy();
     throw error;

@@ -13,6 +13,7 @@ export function asUser(db, userId, work) {
       .updateTable("users")
       .set((column) => ({ role: column.ref("role") }))
       .where("id", "=", userId)
+      .where("banned", "=", 0)
       .returning("id")
       .executeTakeFirstOrThrow(() => new Refusal("sign_in_required"));
     return work(trx);

@@ -1,3 +1,5 @@
+import { MOST_FAVOURITES } from "#domain/limits.js";
+import { Refusal } from "../refusal.js";
 import { readVenueRow } from "../venues/queries.js";
 import { venueOfRow } from "../venues/rows.js";
 
@@ -15,10 +17,17 @@ export async function readFavourites(db, userId) {
 
 export async function saveFavourite(trx, userId, venueId, now) {
   await readVenueRow(trx, venueId);
+  const saved = await trx
+    .selectFrom("favourites")
+    .select("venueId")
+    .where("userId", "=", userId)
+    .execute();
+  if (saved.some((row) => row.venueId === venueId)) return;
+  if (saved.length >= MOST_FAVOURITES) throw new Refusal("too_many_favourites");
   await trx
     .insertInto("favourites")
     .values({ userId, venueId, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
+
     .execute();
 }
 

@@ -20,9 +20,13 @@ const favourite = z.object({
 export function favouriteRoutes(app, { db, clock, directory, write }) {
   app.get(
     "/favourites",
-    forMembers("List the caller's favourites, newest first", {
-      response: records.answer({ favourites: z.array(favourite) }),
-    }),
+    {
+      ...forMembers("List the caller's favourites, newest first", {
+        response: records.answer({ favourites: z.array(favourite) }),
+      }),
+      // Checking 200 venues against their schema would cost several times more than reading them.
+      serializerCompiler: () => JSON.stringify,
+    },
     async ({ user }) => {
       const venues = await readFavourites(db, user.id);
       return { favourites: await Promise.all(venues.map(withScore)) };

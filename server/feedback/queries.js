@@ -1,7 +1,7 @@
 import { FEEDBACK_PER_DAY } from "#domain/limits.js";
-import { requireRoomToday } from "../accounts/dailyLimit.js";
 import { randomId } from "../db/ids.js";
 import { readPage, withIsoCreatedAt } from "../http/paging.js";
+import { requireRoomToday } from "../limits/dailyLimit.js";
 import { Refusal, notFound } from "../refusal.js";
 import { readVenueRow } from "../venues/queries.js";
 

@@ -1,4 +1,3 @@
-import { userOfToken } from "../accounts/sessions.js";
 import { Refusal } from "../refusal.js";
 import { refusal } from "./records.js";
 import { retryHeaders } from "./writes.js";
@@ -6,14 +5,16 @@ import { retryHeaders } from "./writes.js";
 const ACCESS_LEVELS = ["guest", "member", "curator"];
 
 /** Makes every route say who may call it, in `config.access`, and enforces that before parsing. */
-export function guardRoutes(app, { db, clock }) {
+export function guardRoutes(app, { userOf, pace }) {
   app.decorateRequest("user", null);
   app.decorateRequest("token", null);
 
   async function identify(request) {
     request.token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
-    request.user = request.token && (await userOfToken(db, request.token, clock.now()));
+    request.user = request.token && (await userOf(request.token));
     if (!request.user) throw new Refusal("sign_in_required");
+    await pace.awaitTurn(request.user.id);
+    pace.count(request.user.id);
     if (request.routeOptions.config.access === "curator" && request.user.role !== "curator") {
       throw new Refusal("curator_only");
     }

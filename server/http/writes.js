@@ -2,6 +2,7 @@ import { z } from "zod";
 import { DAY_MS } from "#domain/time.js";
 import { sha256 } from "../db/ids.js";
 import { asUser } from "../db/transactions.js";
+import { upsert } from "../db/upsert.js";
 
 export const retryHeaders = z.looseObject({
   "idempotency-key": z
@@ -40,11 +41,6 @@ async function once(trx, which, now, work) {
   if (receipt) return JSON.parse(receipt.result);
 
   const result = await work(trx);
-  const kept = { result: JSON.stringify(result), expiresAt: now + DAY_MS };
-  await trx
-    .insertInto("receipts")
-    .values({ ...which, ...kept })
-    .onConflict((conflict) => conflict.columns(["userId", "keyHash"]).doUpdateSet(kept))
-    .execute();
+  await upsert(trx, "receipts", which, { result: JSON.stringify(result), expiresAt: now + DAY_MS });
   return result;
 }

@@ -36,8 +36,8 @@ export class Room {
   }
 
   #publish(event) {
-    // Only the newest event of a kind matters, and it goes last so that order is kept.
-    const key = event.venueId ?? event.type;
+    // Only the newest event on a subject matters, and it goes last so that order is kept.
+    const key = `${event.type} ${event.venueId ?? event.venues?.map(({ id }) => id)}`;
     this.#pending.delete(key);
     this.#pending.set(key, event);
     if (this.#scheduled) return;

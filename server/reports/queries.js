@@ -34,7 +34,11 @@ export async function storeReport(trx, clock, userId, { venueId, level, lat, lon
     .insertInto("reports")
     .values({ cityId: venue.cityId, number, venueId, level, reportedAt: now, ...reporter })
     .execute();
-  return selectReportsCountingAt(trx, venue.cityId, now).where("venueId", "=", venueId).execute();
+  return selectReportsCountingAt(trx, venue.cityId, now)
+    .where("venueId", "=", venueId)
+    .orderBy("reportedAt")
+    .orderBy("number")
+    .execute();
 }
 
 /** Cuts a user's reports loose. A key per venue keeps every score as it was, but links no trail. */

@@ -3,11 +3,17 @@ import { LIVE_WINDOW_MS } from "#domain/liveScore.js";
 
 const PAGE_SIZE = 1000;
 
-const selectReports = (db, cityId) =>
+const selectStanding = (db) =>
   db
     .selectFrom("reports")
     .select(["number", "venueId", "reporterKey", "level", "reportedAt"])
-    .where("cityId", "=", cityId);
+    .where("voided", "=", 0)
+    .where("banned", "=", 0);
+
+export const selectReports = (db, cityId) => selectStanding(db).where("cityId", "=", cityId);
+
+export const readReportsOf = (db, venueIds) =>
+  selectStanding(db).where("venueId", "in", venueIds).orderBy("reportedAt").execute();
 
 /** The reports that can still count at an instant, or that came after it. */
 export const selectReportsCountingAt = (db, cityId, instant) =>

@@ -1,5 +1,5 @@
 import { setImmediate as letRequestsRun } from "node:timers/promises";
-import { wheelRecordOf } from "#domain/forecast.js";
+import { WHEEL_MEMBERS, wheelRecordOf } from "#domain/forecast.js";
 import { slotOf, toIso, wheelHourStarts } from "#domain/time.js";
 import { buildDocument } from "../http/document.js";
 import { VenueListing } from "../venues/listing.js";
@@ -15,6 +15,7 @@ export class CityAnswers {
   #wheel = null;
   #present = null;
   #later = new Map();
+  #lastLater = Promise.resolve();
 
   constructor(model) {
     this.#model = model;
@@ -45,7 +46,12 @@ export class CityAnswers {
   laterScores(hourStart) {
     this.#model.keepTime();
     if (!this.#later.has(hourStart)) {
-      this.#later.set(hourStart, this.#build(serialiseWheel(this.#model, hourStart), NO_NEWS));
+      // One at a time, or many asked for at once would each take their slice of every turn.
+      const wheel = this.#lastLater
+        .then(() => letRequestsRun())
+        .then(() => serialiseWheel(this.#model, hourStart));
+      this.#lastLater = wheel.catch(() => {});
+      this.#later.set(hourStart, this.#build(wheel, NO_NEWS));
     }
     return this.#later.get(hourStart);
   }
@@ -62,7 +68,7 @@ async function serialiseWheel(model, from) {
   const hourStarts = wheelHourStarts(from, model.city.timezone);
   const slots = hourStarts.map((start) => slotOf(start, model.city.timezone));
   // Joined as text, since objects with this many keys are slow to fill and to stringify.
-  const members = { forecasts: [], ownHistory: [], leans: [] };
+  const members = Object.fromEntries(WHEEL_MEMBERS.map((name) => [name, []]));
   let pauseAt = performance.now() + SLICE_MS;
   for (const id of model.venueIds()) {
     if (!model.has(id)) continue;

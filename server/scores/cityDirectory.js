@@ -1,4 +1,5 @@
 import { cityOfRow, readCityRows } from "../cities/queries.js";
+import { readDatabaseId } from "../db/ids.js";
 import { notFound } from "../refusal.js";
 import { sharedTurns } from "../sharedTurns.js";
 import { readVenueRow } from "../venues/queries.js";
@@ -20,8 +21,7 @@ export class CityDirectory {
   }
 
   async start() {
-    const installation = this.#services.db.selectFrom("installation").select("databaseId");
-    this.databaseId = (await installation.executeTakeFirstOrThrow()).databaseId;
+    this.databaseId = await readDatabaseId(this.#services.db);
     await this.sync();
     this.#timer = setInterval(() => this.#poll(), POLL_EVERY_MS);
   }

@@ -4,11 +4,14 @@ import { HOUR_MS, WEEK_SLOTS, WHEEL_STEPS, hourStartOf, slotOf } from "#domain/t
 import { inBatches } from "../db/batches.js";
 import { reportPagesAfter, reportPagesSince } from "../reports/reading.js";
 import { sharedTurns } from "../sharedTurns.js";
-import { readPageStamps, readVenuePage } from "../venues/pages.js";
-import { readHistory, recentSlots } from "./history.js";
+import { readPageRows, readPagesChangedSince } from "../venues/pages.js";
+import { venueOfRow } from "../venues/rows.js";
+import { recentSlots } from "./history.js";
+import { readHistory } from "./historyRows.js";
 
 // Read ahead, so that a new hour needs nothing from the database.
 const SPARE_HOURS = 2;
+const MOST_VENUES_IN_AN_EVENT = 10;
 
 /** Reads into a city's model whatever the counters in its row say has changed, whoever changed it. */
 export class CityFollower {
@@ -17,8 +20,7 @@ export class CityFollower {
   #model;
   #listing;
   #row;
-  #seen = {};
-  #pageStamps = new Map();
+  #seen = { venuesVersion: -1 };
   #heldSlots = new Set();
   #wantedSlots = new Set();
   #readForecasts = sharedTurns(() => this.#readVenuesAndHistory(this.#row));
@@ -49,18 +51,23 @@ export class CityFollower {
   }
 
   async #readVenuesAndHistory({ venuesVersion, sampledUntil }) {
-    const edited = venuesVersion !== this.#seen.venuesVersion;
-    if (edited) await this.#readVenues();
+    const edited = venuesVersion === this.#seen.venuesVersion ? [] : await this.#readVenues();
     const wheelChanged = await this.#readHistory(sampledUntil);
     Object.assign(this.#seen, { venuesVersion, sampledUntil });
-    if (edited || wheelChanged) this.#model.announceForecasts();
+    if (wheelChanged || edited.length > MOST_VENUES_IN_AN_EVENT) this.#model.announceForecasts();
+    else if (edited.length > 0) this.#model.announceVenues(edited);
   }
 
+  // Returns the venues that changed, or enough of them to show that they are many.
   async #readVenues() {
+    const edited = [];
+    const since = this.#seen.venuesVersion;
     const cityId = this.#model.city.id;
-    for (const { page, stamp } of await readPageStamps(this.#db, cityId)) {
-      if (this.#pageStamps.get(page) === stamp) continue;
-      const venues = await readVenuePage(this.#db, cityId, page);
+    for (const page of await readPagesChangedSince(this.#db, cityId, since)) {
+      const rows = await readPageRows(this.#db, cityId, page);
+      const venues = rows.map(venueOfRow);
+      if (edited.length <= MOST_VENUES_IN_AN_EVENT)
+        edited.push(...venues.filter((_, at) => rows[at].version > since));
       const newIds = venues.map(({ id }) => id).filter((id) => !this.#model.knows(id));
       const history = [];
       for (const slot of newIds.length > 0 ? this.#heldSlots : []) {
@@ -70,9 +77,9 @@ export class CityFollower {
       this.#model.putVenues(venues);
       for (const rows of history) this.#model.putHistory(rows);
       this.#listing.putPage(page, venues);
-      this.#pageStamps.set(page, stamp);
       await letRequestsRun();
     }
+    return edited;
   }
 
   // Says whether the wheel rests on anything that it read, as it does after an outage.

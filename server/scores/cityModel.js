@@ -1,6 +1,14 @@
 import { EventEmitter } from "node:events";
 import { evidenceNow } from "#domain/evidence.js";
-import { MINUTE_MS, hourStartOf, slotOf, toIso, weekMinuteOf } from "#domain/time.js";
+import { WHEEL_MEMBERS, wheelRecordOf } from "#domain/forecast.js";
+import {
+  MINUTE_MS,
+  hourStartOf,
+  slotOf,
+  toIso,
+  weekMinuteOf,
+  wheelHourStarts,
+} from "#domain/time.js";
 import { Forecaster } from "./forecaster.js";
 import { NewsBoard } from "./newsBoard.js";
 
@@ -16,6 +24,7 @@ export class CityModel extends EventEmitter {
   #forecaster;
   #board;
   #recomputeAt;
+  #forecastsMoved = false;
 
   constructor(city, clock) {
     super();
@@ -27,6 +36,7 @@ export class CityModel extends EventEmitter {
   }
 
   putVenues(venues) {
+    this.#forecastsMoved ||= !venues.every((venue) => this.#forecaster.isUnmovedBy(venue));
     this.#forecaster.putVenues(venues);
   }
 
@@ -36,9 +46,26 @@ export class CityModel extends EventEmitter {
 
   /** To be called once a change of venues, or of the wheel's history, has been put in whole. */
   announceForecasts() {
-    this.emit("forecasts");
-    this.#recompute();
+    this.#renewForecasts();
     this.emit("event", { type: "venues.changed" });
+  }
+
+  /** Likewise for a few venues, which travel in the event so that nobody has to fetch the city. */
+  announceVenues(venues) {
+    if (this.#forecastsMoved) this.#renewForecasts();
+    const zone = this.city.timezone;
+    const slots = wheelHourStarts(this.hourStart, zone).map((start) => slotOf(start, zone));
+    const members = Object.fromEntries(WHEEL_MEMBERS.map((name) => [name, {}]));
+    for (const { id } of venues.filter((venue) => this.has(venue.id))) {
+      const record = wheelRecordOf(this.forecastsOf(id, slots));
+      for (const name in record) members[name][id] = record[name];
+    }
+    this.emit("event", {
+      type: "venues.changed",
+      venues,
+      hourStart: toIso(this.hourStart),
+      ...members,
+    });
   }
 
   /** Likewise for new samples, which bear only on the week ahead. */
@@ -111,6 +138,12 @@ export class CityModel extends EventEmitter {
 
   #presentForecastOf(venueId) {
     return this.forecastsOf(venueId, [slotOf(this.hourStart, this.city.timezone)])[0];
+  }
+
+  #renewForecasts() {
+    this.#forecastsMoved = false;
+    this.emit("forecasts");
+    this.#recompute();
   }
 
   #recompute() {

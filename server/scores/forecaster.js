@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { forecastOf, learnedScore } from "#domain/forecast.js";
 import { scheduleOf } from "#domain/schedule.js";
 import { WEEK_SLOTS } from "#domain/time.js";
@@ -26,6 +27,16 @@ export class Forecaster {
         zone: this.#city.timezone,
       });
     }
+  }
+
+  /** Whether a venue's new record would leave its forecasts as they are, as a new name does. */
+  isUnmovedBy(venue) {
+    const held = this.#venues.get(venue.id);
+    return (
+      held?.kind === venue.kind &&
+      held.active === (venue.status === "active") &&
+      isDeepStrictEqual(held.schedule, scheduleOf(venue, this.#city))
+    );
   }
 
   putHistory(rows) {

@@ -1,16 +1,27 @@
 import { EventEmitter } from "node:events";
+import { isAhead } from "#domain/time.js";
 import { cityOfRow } from "../cities/queries.js";
 import { Refusal } from "../refusal.js";
 import { sharedTurns } from "../sharedTurns.js";
 import { CityAnswers } from "./cityAnswers.js";
 import { CityFollower } from "./cityFollower.js";
 import { CityModel } from "./cityModel.js";
-import { sampleEndedHours } from "./history.js";
+import { rewindHistory, sampleEndedHours } from "./history.js";
 
 const RETRY_AFTER_MS = 1000;
 
 // What a map takes as given. When any of it changes, following is not enough.
 const basisOf = ({ revision, timezone, closesBy }) => `${revision} ${timezone} ${closesBy}`;
+
+/** Reads a city's { model, follower, answers } from the database. */
+export async function buildMap({ db, clock }, row) {
+  const model = new CityModel(cityOfRow(row), clock);
+  const answers = new CityAnswers(model);
+  const follower = new CityFollower({ db, clock, model, listing: answers.listing });
+  await follower.follow(row);
+  await follower.followReports();
+  return { basis: basisOf(row), model, follower, answers };
+}
 
 /** One live city. It outlasts its maps, fails alone, and emits "event" for its sockets. */
 export class LiveCity extends EventEmitter {
@@ -56,12 +67,18 @@ export class LiveCity extends EventEmitter {
     return this.#catchUp.settled();
   }
 
-  async #attempt(row) {
+  async #attempt(listed) {
     const { db, clock, faults } = this.#services;
-    const done = await faults.attempt(`city ${row.id}`, async () => {
-      const city = cityOfRow(row);
-      if (this.#map?.basis === basisOf(row)) await this.#map.follower.follow(row);
-      else await this.#rebuild(city, row);
+    const done = await faults.attempt(`city ${listed.id}`, async () => {
+      const city = cityOfRow(listed);
+      const isMisdated = isAhead(listed.sampledUntil, clock.now());
+      if (isMisdated) faults.remark("History is ahead of the clock; taking it back to the present");
+      const row = isMisdated ? await rewindHistory(db, city, clock.now()) : listed;
+      // A map that has been in the future has forgotten reports that still count.
+      const holds =
+        this.#map?.basis === basisOf(row) && !isAhead(this.#map.model.computedAt, clock.now());
+      if (holds) await this.#map.follower.follow(row);
+      else await this.#rebuild(row);
       const sampledUntil = await sampleEndedHours(db, city, row.sampledUntil, clock.now());
       if (sampledUntil !== row.sampledUntil)
         await this.#map.follower.follow({ ...row, sampledUntil });
@@ -71,18 +88,12 @@ export class LiveCity extends EventEmitter {
   }
 
   // The old map answers until the new one is whole.
-  async #rebuild(city, row) {
-    const { db, clock } = this.#services;
-    const model = new CityModel(city, clock);
-    const answers = new CityAnswers(model);
-    const follower = new CityFollower({ db, clock, model, listing: answers.listing });
-    await follower.follow(row);
-    await follower.followReports();
-
+  async #rebuild(row) {
+    const map = await buildMap(this.#services, row);
     this.#map?.model.off("event", this.#forward);
-    this.#map = { basis: basisOf(row), model, follower, answers };
-    model.on("event", this.#forward);
-    this.#forward(model.snapshot());
+    this.#map = map;
+    map.model.on("event", this.#forward);
+    this.#forward(map.model.snapshot());
     this.#forward({ type: "venues.changed" });
   }
 }

@@ -31,7 +31,7 @@ export function mapRoutes(app, { directory, clock }) {
     }),
     async (request, reply) => {
       const { listing } = directory.mapOf(request.query.cityId).answers;
-      sendDocument(request, reply, await listing.forGoers());
+      return sendDocument(request, reply, await listing.forGoers());
     },
   );
 
@@ -43,7 +43,7 @@ export function mapRoutes(app, { directory, clock }) {
     }),
     async (request, reply) => {
       const map = directory.mapOf(request.query.cityId);
-      sendDocument(request, reply, await scoresFrom(map, request.query.from));
+      return sendDocument(request, reply, await scoresFrom(map, request.query.from));
     },
   );
 

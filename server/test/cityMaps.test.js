@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "#domain/time.js";
-import { markVenuesChanged } from "../venues/queries.js";
+import { inTransaction } from "../db/transactions.js";
+import { readVenueRow, rewriteVenueRows } from "../venues/queries.js";
 import { assertRefused, rowsOf } from "./support/answers.js";
 import { startAtBar } from "./support/bar.js";
 import { eventually } from "./support/eventually.js";
@@ -12,12 +13,8 @@ const setCity = ({ db }, id, changes) =>
   db.updateTable("cities").set(changes).where("id", "=", id).execute();
 
 async function setHours({ db, app }, venue, openingHours) {
-  await db
-    .updateTable("venues")
-    .set((column) => ({ openingHours, updatedAt: column("updatedAt", "+", 1) }))
-    .where("id", "=", venue.id)
-    .execute();
-  await markVenuesChanged(db, venue.cityId);
+  const row = await readVenueRow(db, venue.id);
+  await inTransaction(db, (trx) => rewriteVenueRows(trx, [{ ...row, openingHours }], 0));
   await app.directory.sync();
 }
 

@@ -48,6 +48,10 @@ test("a failure is one line that names the cause", async (t) => {
     [launch("paris"), /Paris is already live/],
     [launch("lyon", { zone: "Mars/Olympus" }), /not a time zone/],
     [launch("lyon", { center: "45.7.6,4.8" }), /Use degrees/],
+    ["city set lyon --radius 9", /no live city "lyon"/],
+    ["user ban nobody@example.test", /No account has the e-mail/],
+    ["reports void --city paris --since yesterday", /--since: use a time like/],
+    ["reports void --city paris --since 2020-01-01 --venue v9", /Paris has no venue "v9"/],
     ["demo --city atlantis", /no live city "atlantis".*paris/],
     ["serve", /EADDRINUSE/, { PORT: port }],
     // The server under test answers HTTP on that port, which to the driver is a broken database.
@@ -92,6 +96,9 @@ test("settings have safe defaults, and a bad one is named", () => {
     host: "127.0.0.1",
     database: { file: path.resolve("data/nightlife.sqlite") },
     authAttemptsPerMinute: 30,
+    registrationsPerDay: 50,
+    reportedVenuesPerHour: 40,
+    userRequestsPerMinute: 600,
     trustProxy: false,
   });
   const bad = {

@@ -94,3 +94,14 @@ test("a new sample reaches next week's answer, and survives archiving", async (t
   await server.editVenue(curator, body.venue, { status: "active" });
   assert.equal(await nextWeek(), 100);
 });
+
+test("a learned hour moves closing time for the two hours after it", async (t) => {
+  const lastCall = Date.parse("2027-01-09T02:50:00+01:00");
+  const fields = { openingHours: [], history: { [slot(SATURDAY, 2)]: [50, 50, 50] } };
+  const { server, bothReport } = await startAtBar(t, lastCall, { fields });
+  await bothReport(5);
+  await server.travelTo(lastCall + 80 * MINUTE_MS);
+  assert.deepEqual(await samplesBySlot(server), { [slot(SATURDAY, 2)]: [50, 50, 50, 100] });
+  const restarted = await startServer(t, { scratch: server.scratch, clock: server.clock });
+  assert.deepEqual((await restarted.scores()).live, {});
+});

@@ -90,3 +90,12 @@ test("scores take at most 20 gzipped bytes a venue, with varied history", async 
   assert.ok(Object.keys(ownHistory).length > venues.length / 2);
   assert.ok(rawPayload.length <= 20 * venues.length, `${rawPayload.length / venues.length} bytes`);
 });
+
+test("the map's answers carry the same headers as every other", async (t) => {
+  const { app } = await startServer(t);
+  const { headers } = await app.inject({ url: "/scores?cityId=paris" });
+  assert.deepEqual(
+    [headers["x-content-type-options"], headers["access-control-expose-headers"]],
+    ["nosniff", "etag"],
+  );
+});

@@ -115,3 +115,23 @@ test("an upgrade asked of another route does not keep its connection", async (t)
   });
   await Promise.all(hangUps);
 });
+
+test("edited venues travel in small events, each of two in one tick too", async (t) => {
+  const { server, bar } = await startAtBar(t);
+  const [other] = await server.addVenues([{}]);
+  const watcher = await watchCity(t, server);
+  const { body } = await server.editVenue(await server.signUp("cleo", "curator"), bar, {
+    kind: "lounge",
+  });
+  const event = await watcher.next("venues.changed");
+  assert.deepEqual(
+    [event.venues, event.forecasts],
+    [[body.venue], { [bar.id]: (await server.scores()).forecasts[bar.id] }],
+  );
+  assert.ok(JSON.stringify(event).length < 1000);
+
+  for (const venue of [bar, other])
+    server.app.directory.mapOf("paris").model.announceVenues([venue]);
+  for (const venue of [bar, other])
+    assert.deepEqual((await watcher.next("venues.changed")).venues, [venue]);
+});

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, toIso } from "#domain/time.js";
-import { launchCity } from "../cities/queries.js";
+import { launchCity } from "../operator/cities.js";
 import { assertRefused, rowsOf, tally, times } from "./support/answers.js";
 import { FRIDAY_EVENING, startServer } from "./support/server.js";
 

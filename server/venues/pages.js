@@ -1,25 +1,24 @@
 // A city's venues are followed in pages, so that an edit reads one page and not all.
 import { sql } from "kysely";
 import { selectVenues } from "./queries.js";
-import { venueOfRow } from "./rows.js";
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 250;
 
-/** Every edit raises a venue's updatedAt and none is ever deleted, so any change moves a stamp. */
-export function readPageStamps(db, cityId) {
-  return db
+export async function readPagesChangedSince(db, cityId, version) {
+  const rows = await db
     .selectFrom("venues")
-    .select([sql`number / ${sql.lit(PAGE_SIZE)}`.as("page"), db.fn.sum("updatedAt").as("stamp")])
+    .select(sql`number / ${sql.lit(PAGE_SIZE)}`.as("page"))
+    .distinct()
     .where("cityId", "=", cityId)
-    .groupBy("page")
+    .where("version", ">", version)
     .orderBy("page")
     .execute();
+  return rows.map(({ page }) => page);
 }
 
-export async function readVenuePage(db, cityId, page) {
-  const rows = await selectVenues(db, cityId)
+export function readPageRows(db, cityId, page) {
+  return selectVenues(db, cityId)
     .where("number", ">=", page * PAGE_SIZE)
     .where("number", "<", (page + 1) * PAGE_SIZE)
     .execute();
-  return rows.map(venueOfRow);
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { isInCity } from "#domain/geo.js";
-import { readLiveCity } from "../cities/queries.js";
+import { changeLiveCity, readLiveCity } from "../cities/queries.js";
 import { insertAll } from "../db/batches.js";
 import { Refusal, notFound } from "../refusal.js";
 import { columnsOf, venueOfRow } from "./rows.js";
@@ -13,17 +13,31 @@ export function readVenueRow(db, id) {
   return db.selectFrom("venues").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);
 }
 
-/** Tells every server to read the city's venues again, and locks the city until `trx` ends. */
-export function markVenuesChanged(trx, cityId) {
-  return trx
-    .updateTable("cities")
-    .set((column) => ({ venuesVersion: column("venuesVersion", "+", 1) }))
-    .where("id", "=", cityId)
+// Servers read again the venues whose version is past the last that they saw.
+async function nextVersion(trx, cityId) {
+  const venuesVersion = (column) => column("venuesVersion", "+", 1);
+  return (await changeLiveCity(trx, cityId, { venuesVersion })).venuesVersion;
+}
+
+/** Stores some of a city's venue rows, which were read under its lock and then changed. */
+export async function rewriteVenueRows(trx, rows, now) {
+  const version = await nextVersion(trx, rows[0].cityId);
+  // Setting the id, even to itself, would make both engines check every row that refers to it.
+  const columns = Object.keys(rows[0]).filter((column) => column !== "id");
+  const newValues = ({ ref }) =>
+    Object.fromEntries(columns.map((column) => [column, ref(`excluded.${column}`)]));
+  await trx
+    .insertInto("venues")
+    // Curators' edits are checked against updatedAt, so it must move even within one millisecond.
+    .values(rows.map((row) => ({ ...row, version, updatedAt: Math.max(now, row.updatedAt + 1) })))
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(newValues))
     .execute();
 }
 
-/** Stores new venues and returns their ids, which are serial because those compress best. */
+/** Stores a city's new venues and returns their ids, which are serial because those compress best. */
 export async function insertVenues(trx, venues, now) {
+  if (venues.length === 0) return [];
+  const version = await nextVersion(trx, venues[0].cityId);
   const { lastVenueNumber } = await trx
     .updateTable("installation")
     .set((column) => ({ lastVenueNumber: column("lastVenueNumber", "+", venues.length) }))
@@ -31,14 +45,20 @@ export async function insertVenues(trx, venues, now) {
     .executeTakeFirstOrThrow();
   const rows = venues.map((venue, index) => {
     const number = lastVenueNumber - venues.length + 1 + index;
-    return { ...columnsOf(venue), id: `v${number}`, number, status: "active", updatedAt: now };
+    return {
+      ...columnsOf(venue),
+      id: `v${number}`,
+      number,
+      status: "active",
+      updatedAt: now,
+      version,
+    };
   });
   await insertAll(trx, "venues", rows);
   return rows.map((row) => row.id);
 }
 
 export async function createVenue(trx, venue, now) {
-  await markVenuesChanged(trx, venue.cityId);
   await requireInCity(trx, venue);
   const [id] = await insertVenues(trx, [venue], now);
   return venueOfRow(await readVenueRow(trx, id));
@@ -46,7 +66,7 @@ export async function createVenue(trx, venue, now) {
 
 export async function editVenue(trx, id, { updatedAt: lastSeen, ...changes }, now) {
   const { cityId } = await readVenueRow(trx, id);
-  await markVenuesChanged(trx, cityId);
+  await changeLiveCity(trx, cityId);
   const row = await readVenueRow(trx, id);
   if (row.updatedAt !== Date.parse(lastSeen)) throw new Refusal("edited_meanwhile");
   const before = venueOfRow(row);
@@ -59,17 +79,9 @@ export async function editVenue(trx, id, { updatedAt: lastSeen, ...changes }, no
   if (edited.includes("lat") || edited.includes("lon")) edited.push("lat", "lon");
   const editedFields = [...new Set([...JSON.parse(row.editedFields), ...edited])];
 
-  const updated = await trx
-    .updateTable("venues")
-    .set(columnsOf({ ...changes, editedFields, updatedAt: nextUpdatedAt(row, now) }))
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return venueOfRow(updated);
+  await rewriteVenueRows(trx, [{ ...row, ...columnsOf({ ...changes, editedFields }) }], now);
+  return venueOfRow(await readVenueRow(trx, id));
 }
-
-/** `updatedAt` is also the venue's version, so it must move even within one millisecond. */
-export const nextUpdatedAt = (row, now) => Math.max(now, row.updatedAt + 1);
 
 async function requireInCity(trx, venue) {
   if (!isInCity(venue, await readLiveCity(trx, venue.cityId))) throw new Refusal("outside_city");

@@ -30,7 +30,7 @@ export function venueRoutes(app, { db, clock, directory, write }) {
       // A curator edits from this list, so it must hold what other servers have just stored.
       await directory.sync([request.query.cityId]);
       const { listing } = directory.mapOf(request.query.cityId).answers;
-      sendDocument(request, reply, await listing.forCurators());
+      return sendDocument(request, reply, await listing.forCurators());
     },
   );
 

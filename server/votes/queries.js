@@ -1,7 +1,7 @@
 import { PROPOSALS_PER_DAY } from "#domain/limits.js";
-import { requireRoomToday } from "../accounts/dailyLimit.js";
 import { changeCandidate } from "../cities/queries.js";
 import { randomId } from "../db/ids.js";
+import { requireRoomToday } from "../limits/dailyLimit.js";
 
 const DAILY_LIMIT = { table: "proposals", limit: PROPOSALS_PER_DAY, code: "daily_proposal_limit" };
 

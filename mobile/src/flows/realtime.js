@@ -3,7 +3,7 @@ import { openLiveChannel } from "../lib/liveChannel";
 import { refresh, revalidate } from "../lib/queryClient";
 import { liveUrlOf } from "../lib/serverAddress";
 import { MAP_DATA } from "../queries/catalogue";
-import { hear, revalidateIfHourEnded } from "../queries/city";
+import { hear, hearOfVenues, revalidateIfHourEnded } from "../queries/city";
 import { shownCityId } from "../stores/cityStore";
 import { noteSocket } from "../stores/connectionStore";
 
@@ -31,8 +31,8 @@ export function listenToShownCity() {
 function receive(cityId, events) {
   noteSocket(cityId);
   hear(cityId, events);
-  for (const { type, hourStart } of events) {
-    if (type === "venues.changed") refresh(MAP_DATA);
-    if (type === "live.snapshot") revalidateIfHourEnded(cityId, Date.parse(hourStart));
+  for (const event of events) {
+    if (event.type === "venues.changed") hearOfVenues(cityId, event);
+    if (event.type === "live.snapshot") revalidateIfHourEnded(cityId, Date.parse(event.hourStart));
   }
 }

@@ -66,6 +66,10 @@ export const forecastsShape = z.object({
   leans: mapOf(Array.isArray).default({}),
 });
 
+export const venueChangesShape = forecastsShape
+  .omit({ hourStarts: true })
+  .extend({ venues: venueListShape });
+
 export const newsShape = z.object({
   live: mapOf((entry) => isScore(entry?.score) && entry.reportCount > 0),
   unconfirmed: mapOf((entry) => entry?.level > 0).default({}),

@@ -1,9 +1,11 @@
 // A city's venues, forecasts and news. Each starts from the device's copy, if there is one.
 import { skipToken } from "@tanstack/react-query";
 import { applyEvents } from "@nightlife/domain/scene/news.js";
+import { forecastsAfter, venuesAfter } from "@nightlife/domain/scene/venueChanges.js";
 import { HOUR_MS } from "@nightlife/domain/time.js";
 import { cityCache } from "../lib/cityCache";
-import { queryClient, revalidate } from "../lib/queryClient";
+import { queryClient, refresh, revalidate } from "../lib/queryClient";
+import { venueChangesShape } from "../lib/shapes";
 import { mapService } from "../services/mapService";
 import { useConnectionStore } from "../stores/connectionStore";
 import { MAP_DATA, serverNow } from "./catalogue";
@@ -50,6 +52,16 @@ export function hear(cityId, events) {
     news: applyEvents(heard?.news, events),
     updatedAt: serverNow(),
   }));
+}
+
+export function hearOfVenues(cityId, event) {
+  const [listed, scores] = [read(venuesQuery(cityId)), read(forecastsQuery(cityId))];
+  const changes = venueChangesShape.safeParse(event).data;
+  // An answer on its way may be older than the event, and would undo it.
+  const isSettled = listed && queryClient.isFetching(cityData(cityId)) === 0;
+  if (!changes || !isSettled || scores?.hourStarts[0] !== event.hourStart) return refresh(MAP_DATA);
+  write(venuesQuery(cityId), { venues: venuesAfter(listed.venues, changes) });
+  write(forecastsQuery(cityId), forecastsAfter(scores, changes));
 }
 
 export function hearOwnReport({ id, cityId }, answer) {

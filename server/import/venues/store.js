@@ -1,5 +1,7 @@
+import { changeLiveCity } from "../../cities/queries.js";
 import { inTurns } from "../../db/inTurns.js";
-import { insertVenues, markVenuesChanged, nextUpdatedAt } from "../../venues/queries.js";
+import { inTransaction } from "../../db/transactions.js";
+import { insertVenues, rewriteVenueRows } from "../../venues/queries.js";
 import { createIdentityIndex, identityOfRow } from "./identity.js";
 import { changesTo } from "./plan.js";
 
@@ -43,17 +45,8 @@ export function updateVenues(db, cityId, updates, { now, onProgress }) {
     const changed = rows.map((row) => ({
       ...row,
       ...changesTo(row, givenById.get(row.id)),
-      updatedAt: nextUpdatedAt(row, now),
     }));
-    // Setting the id, even to itself, would make both engines check every row that refers to it.
-    const columns = Object.keys(rows[0]).filter((column) => column !== "id");
-    const newValues = ({ ref }) =>
-      Object.fromEntries(columns.map((column) => [column, ref(`excluded.${column}`)]));
-    await trx
-      .insertInto("venues")
-      .values(changed)
-      .onConflict((conflict) => conflict.column("id").doUpdateSet(newValues))
-      .execute();
+    await rewriteVenueRows(trx, changed, now);
   };
   return inTurns(
     updates,
@@ -64,21 +57,12 @@ export function updateVenues(db, cityId, updates, { now, onProgress }) {
 
 export async function addCredits(db, city, credits) {
   if (credits.every((credit) => city.credits.includes(credit))) return;
-  await changeVenues(db, city.id, async (trx) => {
-    const isCity = (where) => where("id", "=", city.id);
-    const row = await trx.selectFrom("cities").select("credits").where(isCity).executeTakeFirst();
+  await changeVenues(db, city.id, async (trx, row) => {
     const all = new Set([...JSON.parse(row.credits), ...credits]);
-    await trx
-      .updateTable("cities")
-      .set({ credits: JSON.stringify([...all]) })
-      .where(isCity)
-      .execute();
+    await changeLiveCity(trx, city.id, { credits: JSON.stringify([...all]) });
   });
 }
 
 function changeVenues(db, cityId, change) {
-  return db.transaction().execute(async (trx) => {
-    await markVenuesChanged(trx, cityId);
-    await change(trx);
-  });
+  return inTransaction(db, async (trx) => change(trx, await changeLiveCity(trx, cityId)));
 }

@@ -2,8 +2,9 @@ import { setRole } from "../../accounts/users.js";
 import { buildApp } from "../../app.js";
 import { insertAll } from "../../db/batches.js";
 import { openDatabase } from "../../db/open.js";
+import { inTransaction } from "../../db/transactions.js";
 import { readSettings } from "../../settings.js";
-import { insertVenues, markVenuesChanged, selectVenues } from "../../venues/queries.js";
+import { insertVenues, selectVenues } from "../../venues/queries.js";
 import { venueOfRow } from "../../venues/rows.js";
 import { createScratchDatabase } from "./database.js";
 
@@ -39,8 +40,14 @@ export async function startServer(
   const database = scratch ?? (await createScratchDatabase());
   const time = clock ?? { instant: now, now: () => time.instant };
   const db = await openDatabase(database.location);
-  const settings = readSettings({ AUTH_ATTEMPTS_PER_MINUTE: "1000", ...env });
-  const app = await buildApp({ db, clock: time, settings, ...options });
+  const settings = readSettings({
+    AUTH_ATTEMPTS_PER_MINUTE: "1000",
+    USER_REQUESTS_PER_MINUTE: "100000",
+    ...env,
+  });
+  const log = [];
+  const logger = { level: "warn", stream: { write: (line) => log.push(line) } };
+  const app = await buildApp({ db, clock: time, settings, logger, ...options });
   const url = await app.listen({
     host: "127.0.0.1",
     port: settings.port === 4000 ? 0 : settings.port,
@@ -58,9 +65,9 @@ export async function startServer(
     if (!scratch) await database.drop();
   });
 
-  async function call(method, path, { token, body } = {}) {
+  async function call(method, path, { token, body, remoteAddress } = {}) {
     const headers = token ? { authorization: `Bearer ${token}` } : {};
-    const response = await app.inject({ method, url: path, headers, payload: body });
+    const response = await app.inject({ method, url: path, headers, payload: body, remoteAddress });
     return { status: response.statusCode, body: response.body ? response.json() : undefined };
   }
 
@@ -76,8 +83,7 @@ export async function startServer(
   /** Each may have a `history`, as { slot: samples }. */
   async function addVenues(fieldsOfEach) {
     const venues = fieldsOfEach.map(({ history, ...fields }) => aVenue(fields));
-    const ids = await db.transaction().execute(async (trx) => {
-      await markVenuesChanged(trx, venues[0].cityId);
+    const ids = await inTransaction(db, async (trx) => {
       const added = await insertVenues(trx, venues, time.now());
       const history = added.flatMap((id, at) => historyRows(venues[at], id, fieldsOfEach[at]));
       await insertAll(trx, "history", history);
@@ -106,6 +112,7 @@ export async function startServer(
     app,
     db,
     url,
+    log,
     scratch: database,
     clock: time,
     call,
