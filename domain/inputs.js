@@ -80,7 +80,14 @@ export const venueInput = point.extend({
   clientele: setOf(CLIENTELES),
   address: text(0, 200),
   openingHours: z
-    .array(z.object({ weekday: z.int().min(0).max(6), open: clock, close: clock }))
+    .array(
+      z.object({
+        weekday: z.int().min(0).max(6),
+        open: clock,
+        close: clock,
+        openEnd: z.boolean().optional(),
+      }),
+    )
     .max(MAX_PERIODS),
 });
 

@@ -29,13 +29,14 @@ export const periodsOn = (openingHours, weekday) =>
     .filter((period) => period.weekday === weekday)
     .sort((a, b) => minutesOfClock(a.open) - minutesOfClock(b.open));
 
+export const periodAt = (openingHours, weekMinute) =>
+  openingHours.find((period) => isOpenAt(scheduleOf({ openingHours: [period] }), weekMinute));
+
 /** The week from Monday, as runs of days with equal periods. One of them holds `tonight`. */
 export function foldedWeek(openingHours, weekMinute) {
   // Past midnight, tonight is still the day on which the door opened.
-  const running = openingHours.find((period) =>
-    isOpenAt(scheduleOf({ openingHours: [period] }), weekMinute),
-  );
-  const tonight = running?.weekday ?? Math.floor(weekMinute / DAY_MINUTES);
+  const tonight =
+    periodAt(openingHours, weekMinute)?.weekday ?? Math.floor(weekMinute / DAY_MINUTES);
   const clocksOf = (periods) =>
     JSON.stringify(periods.map((period) => ({ ...period, weekday: 0 })));
   const runs = [];

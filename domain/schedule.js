@@ -1,6 +1,7 @@
 import { NIGHT_STARTS_AT, usualHoursOf } from "./kindDefaults.js";
 import { DAY_MINUTES, WEEK_MINUTES, minutesOfClock } from "./time.js";
 
+const MAX_OPEN_END_MINUTES = 21 * 60;
 const assumedSchedules = new Map();
 
 /**
@@ -50,6 +51,21 @@ function spansOf(openingHours) {
 export function withinCurfew({ open, close }, { closesBy }) {
   if (!closesBy || intoNight(closesBy) >= closingMinute(open, close)) return { open, close };
   return intoNight(closesBy) > intoNight(open) ? { open, close: closesBy } : null;
+}
+
+/** A venue whose periods with an open end close when its kind usually does. */
+export function withUsualCloses(venue, city) {
+  if (!venue.openingHours.some((period) => period.openEnd)) return venue;
+  const openingHours = venue.openingHours.map((period) => {
+    if (!period.openEnd) return period;
+    const { open } = period;
+    const [, usual] = usualHoursOf(venue.kind);
+    // One that opens after that would last nearly a day.
+    const isTooLong = closingMinute(open, usual) - minutesOfClock(open) > MAX_OPEN_END_MINUTES;
+    const close = isTooLong ? period.close : usual;
+    return { ...period, close: withinCurfew({ open, close }, city)?.close ?? close };
+  });
+  return { ...venue, openingHours };
 }
 
 function assumedHours(kind, city) {

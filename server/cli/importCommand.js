@@ -13,6 +13,7 @@ fileCommand("venues")
   .description("add and update venues, keeping curators' edits")
   .addOption(new Option("--kind <kind>", "for rows with none (default: other)").choices(KINDS))
   .option("--credit <text>", "source to credit on the map; automatic for OpenStreetMap")
+  .option("--archive-missing", "archive imported venues that the file no longer has")
   .action(async (file, options) => {
     const { importVenues } = await import("../import/venues/importVenues.js");
     await runImport(importVenues, summariseVenues, file, { ...options, now: Date.now() });
@@ -31,7 +32,9 @@ function fileCommand(name) {
     .argument("<file>", "GeoJSON, Overpass JSON or CSV, gzipped or not")
     .requiredOption("--city <id>", "a live city, such as paris")
     .option("--column <field=header>", "the column that holds a field; repeatable", addColumn)
-    .option("--encoding <name>", "for a file not in UTF-8, such as windows-1252");
+    .option("--encoding <name>", "for a file not in UTF-8, such as windows-1252")
+    .option("--dry-run", "show what would change, and write nothing")
+    .option("--force", "go ahead even if the city loses over a fifth of something");
 }
 
 function addColumn(text, chosen = []) {
@@ -44,9 +47,11 @@ async function runImport(importFile, summarise, file, options) {
   const { withProgress } = await import("../import/progress.js");
   await withDatabase(async (db) => {
     const city = await readLiveCity(db, options.city);
-    const counts = await withProgress((steps) =>
+    const result = await withProgress((steps) =>
       importFile(db, city, file, { ...options, ...steps }),
     );
-    console.log(summarise(counts));
+    console.log(summarise(result, options).join("\n"));
+    if (result.objection) console.log(result.objection);
+    if (options.dryRun) console.log("Dry run: nothing was written");
   });
 }

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { inTurns } from "../db/inTurns.js";
+import { inTransaction } from "../db/transactions.js";
 import { columnsOfStreet, createStreetList, pointsOfStreet } from "./streetList.js";
 
 const NAMES_PER_TURN = 500;
@@ -13,17 +14,20 @@ export async function replaceAddresses(db, cityId, points) {
 
 /** Readers see the old streets until all the new ones are stored, even if this is cut short. */
 export async function replaceStreets(db, cityId, streets, onProgress) {
-  const generation = await claimGeneration(db, cityId);
+  const generation = await inTransaction(db, (trx) => claimGeneration(trx, cityId));
   const rowOf = (street) => ({ cityId, generation, ...columnsOfStreet(street) });
-  const insert = (batch) => db.insertInto("streets").values(batch.map(rowOf)).execute();
+  const insert = (batch) =>
+    inTransaction(db, (trx) => trx.insertInto("streets").values(batch.map(rowOf)).execute());
   await inTurns(streets, insert, onProgress);
-  const switched = await db
-    .updateTable("addressBooks")
-    .set({ currentGeneration: generation })
-    .where("cityId", "=", cityId)
-    .where("claimedGeneration", "=", generation)
-    .returning("cityId")
-    .executeTakeFirst();
+  const switched = await inTransaction(db, (trx) =>
+    trx
+      .updateTable("addressBooks")
+      .set({ currentGeneration: generation })
+      .where("cityId", "=", cityId)
+      .where("claimedGeneration", "=", generation)
+      .returning("cityId")
+      .executeTakeFirst(),
+  );
   if (!switched) throw new Error("A later import of this city's addresses has taken over");
   await removeGenerationsBefore(db, cityId, generation);
 }
@@ -36,6 +40,12 @@ export function readAddressBook(db, cityId) {
     .where("cityId", "=", cityId)
     .where("currentGeneration", "is not", null)
     .executeTakeFirst();
+}
+
+export async function countAddresses(db, cityId) {
+  const book = await readAddressBook(db, cityId);
+  const streets = book ? await streetsOf(db, book).select("points").execute() : [];
+  return streets.reduce((count, { points }) => count + JSON.parse(points).length, 0);
 }
 
 /** Every street's `{ number, name }`, letting other work run between pages. */
@@ -65,8 +75,8 @@ export async function readPoints(db, book, streetNumbers) {
 const streetsOf = (db, { cityId, generation }) =>
   db.selectFrom("streets").where("cityId", "=", cityId).where("generation", "=", generation);
 
-async function claimGeneration(db, cityId) {
-  const { claimedGeneration } = await db
+async function claimGeneration(trx, cityId) {
+  const { claimedGeneration } = await trx
     .insertInto("addressBooks")
     .values({ cityId, claimedGeneration: 1 })
     .onConflict((conflict) =>
@@ -85,6 +95,8 @@ async function removeGenerationsBefore(db, cityId, generation) {
   const rows = await db.selectFrom("streets").select("number").distinct().where(isOld).execute();
   const numbers = rows.map((row) => row.number);
   await inTurns(numbers, (batch) =>
-    db.deleteFrom("streets").where(isOld).where("number", "in", batch).execute(),
+    inTransaction(db, (trx) =>
+      trx.deleteFrom("streets").where(isOld).where("number", "in", batch).execute(),
+    ),
   );
 }

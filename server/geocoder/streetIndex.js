@@ -1,4 +1,11 @@
-import { essentialWords, keysOf, parseStreetName, shortKeysOf } from "./streetName.js";
+import {
+  essentialWords,
+  hasInitial,
+  initialledKeysOf,
+  keysOf,
+  parseStreetName,
+  shortKeysOf,
+} from "./streetName.js";
 
 // In a shorter name, or a numbered one, a slip often makes another street: Bardinet, Cardinet.
 const CORRECTABLE_NAME = /^\D{9,}$/;
@@ -10,8 +17,8 @@ export function createStreetIndex() {
 
   function add({ number, name }) {
     const { direction, type, words } = parseStreetName(name);
-    const street = { number, direction, type, isShortened: false };
-    for (const key of keysOf(words)) addUnder(key, street);
+    const street = { number, direction, type, isShortened: false, hasInitial: hasInitial(name) };
+    for (const key of [...keysOf(words), ...initialledKeysOf(words)]) addUnder(key, street);
     for (const key of shortKeysOf(words)) addUnder(key, { ...street, isShortened: true });
     const spelling = essentialWords(words).join("");
     if (CORRECTABLE_NAME.test(spelling)) correctable.push(spelling);
@@ -24,7 +31,11 @@ export function createStreetIndex() {
 
   function find(name) {
     const wanted = parseStreetName(name);
-    return bestUnder(keysOf(wanted.words), wanted);
+    const found = bestUnder(keysOf(wanted.words), wanted);
+    if (found.length > 0) return found;
+    // Two given names in full are two people, even with one initial.
+    const fits = (street) => street.hasInitial || hasInitial(name);
+    return bestUnder(initialledKeysOf(wanted.words), wanted, fits);
   }
 
   /** Forgives one slip of a finger, in a name that no street has. */
@@ -38,10 +49,10 @@ export function createStreetIndex() {
     );
   }
 
-  function bestUnder(keys, wanted) {
+  function bestUnder(keys, wanted, fits = () => true) {
     const streets = keys
       .flatMap((key) => byKey.get(key) ?? [])
-      .filter((street) => agrees(street, wanted));
+      .filter((street) => agrees(street, wanted) && fits(street));
     const least = streets.reduce((best, street) => Math.min(best, looseness(street, wanted)), 3);
     const best = streets.filter((street) => looseness(street, wanted) === least);
     return [...new Set(best.map((street) => street.number))];

@@ -46,6 +46,16 @@ export function shortKeysOf(words) {
   return isPersonal ? [words.at(-1)] : [];
 }
 
+/** And by an initial, before or after it: Б. Хмельницького, В. Васильківська. */
+export function initialledKeysOf(words) {
+  if (words.length < 2 || !words.every(isCyrillic)) return [];
+  const keysFor = (surname, others) =>
+    surname.length > 1 ? others.map((word) => `${word[0]}.${surname}`) : [];
+  return [...keysFor(words.at(-1), words.slice(0, -1)), ...keysFor(words[0], words.slice(1))];
+}
+
+export const hasInitial = (text) => /(?:^|[ .])\p{Script=Cyrillic}(?:[ .]|$)/u.test(text);
+
 function takeFromEitherEnd(words, isWanted) {
   if (isWanted(words[0], 0)) return words.shift();
   return isWanted(words.at(-1), words.length - 1) ? words.pop() : undefined;

@@ -3,11 +3,14 @@ import { parseTags } from "./tags.js";
 
 const NO_VALUE = /^(?:NA|#?[Nn]\/[Aa]|NULL|null|NaN|nan|\\N|[-–—])$/;
 const NEEDS_CLEANING = /[^ -~]| {2}/;
+const NESTED = /^(?:\[ ?)?\{ ?(?:["'}]|\w+[=:])|^\[ ?["'\]]/;
 const MAX_REMEMBERED_HEADERS = 10_000;
 const MAX_LISTED_LENGTH = 300;
 
 /** A header or a word without its case, accents, spacing and punctuation. */
 export const keyOf = (text) => foldText(text).replace(/[^\p{L}\p{N}@]/gu, "");
+
+export const isYes = (text = "") => /^(?:yes|true|1|oui|так|only|primary|served)$/i.test(text);
 
 /** Undoes what a spreadsheet does to a label that looks like a number: 12.0, "75 002". */
 export const asTyped = (text) =>
@@ -15,19 +18,23 @@ export const asTyped = (text) =>
 
 /**
  * Finds an importer's fields among a file's headers, or a JSON object's keys.
- * `fields` has each field's usual headers, best first, and `chosen` those given with --column.
- * Each of `needs` lists the sets of fields that would meet it.
+ * `fields` has each field's usual headers, best first, then any pattern for their keys; `chosen` has
+ * those given with --column. Each of `needs` lists the sets of fields that would meet it.
+ * A field in `shown` reaches users as it is, so an object or a list leaves it empty.
  */
-export function createColumns({ fields, needs }, chosen = []) {
+export function createColumns({ fields, needs, shown }, chosen = []) {
   const headersByField = { ...fields, tags: ["other_tags", "tags"] };
   const chosenByField = new Map(chosen.map(([name, header]) => [fieldNamed(name), header]));
   const taken = new Set([...chosenByField.values()].map(keyOf));
   const meanings = new Map();
+  const patterns = [];
   for (const [field, headers] of Object.entries(headersByField)) {
-    const keys = chosenByField.has(field)
-      ? [keyOf(chosenByField.get(field))]
-      : headers.map(keyOf).filter((key) => !taken.has(key));
-    keys.forEach((key, rank) => meanings.set(key, { field, rank }));
+    const isChosen = chosenByField.has(field);
+    (isChosen ? [chosenByField.get(field)] : headers).forEach((header, rank) => {
+      const meaning = { field, rank, isShown: shown.includes(field) };
+      if (header instanceof RegExp) patterns.push({ ...meaning, pattern: header });
+      else if (isChosen || !taken.has(keyOf(header))) meanings.set(keyOf(header), meaning);
+    });
   }
   const remembered = new Map();
 
@@ -41,7 +48,8 @@ export function createColumns({ fields, needs }, chosen = []) {
   // JSON names its keys again in every record.
   function meaningOf(header) {
     if (remembered.has(header)) return remembered.get(header);
-    const meaning = meanings.get(keyOf(header));
+    const key = keyOf(header);
+    const meaning = meanings.get(key) ?? patterns.find(({ pattern }) => pattern.test(key));
     if (remembered.size < MAX_REMEMBERED_HEADERS) remembered.set(header, meaning);
     return meaning;
   }
@@ -50,9 +58,9 @@ export function createColumns({ fields, needs }, chosen = []) {
     const found = [];
     headers.forEach((header, at) => {
       const meaning = meaningOf(header);
-      if (meaning) found.push({ field: meaning.field, rank: meaning.rank, at });
+      if (meaning) found.push({ meaning, at });
     });
-    return found.sort((a, b) => a.rank - b.rank);
+    return found.sort((a, b) => a.meaning.rank - b.meaning.rank);
   }
 
   /** A function from a row's values to its record. Tags fill what the columns leave empty. */
@@ -72,9 +80,9 @@ export function createColumns({ fields, needs }, chosen = []) {
     return absent && `There is no column "${absent}". ${describe(headers)}`;
   }
 
-  /** What keeps these headers from being the file's header row, if anything. */
-  function faultOf(headers) {
-    const present = new Set(locate(headers).map(({ field }) => field));
+  /** What keeps these headers from being the file's, given the fields that its format `supplies`. */
+  function faultOf(headers, supplies = []) {
+    const present = new Set([...supplies, ...locate(headers).map(({ meaning }) => meaning.field)]);
     const unmet = needs.find((sets) => !sets.some((set) => set.every((one) => present.has(one))));
     if (!unmet) return faultOfChosen(headers);
     const missing = unmet[0].filter((field) => !present.has(field));
@@ -85,11 +93,15 @@ export function createColumns({ fields, needs }, chosen = []) {
     );
   }
 
-  return { readerOf, faultOf, faultOfChosen, countKnown: (headers) => locate(headers).length };
+  return { readerOf, faultOf, countKnown: (headers) => locate(headers).length };
 }
 
 function fill(record, found, values) {
-  for (const { field, at } of found) record[field] ||= textOf(values[at]);
+  for (const { meaning, at } of found) {
+    if (record[meaning.field]) continue;
+    const text = textOf(values[at]);
+    record[meaning.field] = meaning.isShown && NESTED.test(text) ? "" : text;
+  }
   return record;
 }
 

@@ -1,5 +1,6 @@
 import { isInCity } from "#domain/geo.js";
 import { SKIPPED } from "./skipped.js";
+import { parseJsonCell } from "./tags.js";
 
 export const POSITION_FIELDS = {
   lat: ["lat", "latitude", "@lat", "широта", "y"],
@@ -41,7 +42,17 @@ export function degreesOf(value) {
 function positionOf({ lat, lon, position }) {
   const own = { lat: degreesOf(lat), lon: degreesOf(lon) };
   if (!position || Math.abs(own.lat) <= 180) return own;
+  if (position.startsWith("{")) return positionOfObject(parseJsonCell(position) ?? {});
+
   const [, isWkt, first, second] = position.match(TWO_VALUES) ?? [];
   const pair = [first, second].map(degreesOf);
   return isWkt ? { lat: pair[1], lon: pair[0] } : { lat: pair[0], lon: pair[1] };
+}
+
+function positionOfObject(point) {
+  const along = (axis, inGeoJson) =>
+    degreesOf(
+      point[POSITION_FIELDS[axis].find((key) => key in point)] ?? point.coordinates?.[inGeoJson],
+    );
+  return { lat: along("lat", 1), lon: along("lon", 0) };
 }

@@ -8,6 +8,7 @@ export const SKIPPED = {
   swapped: "latitude and longitude swapped",
   outside: "outside the city",
   notNightlife: "not nightlife",
+  closed: "closed",
   duplicate: "duplicate",
 };
 

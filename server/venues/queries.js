@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { isInCity } from "#domain/geo.js";
+import { withUsualCloses } from "#domain/schedule.js";
 import { changeLiveCity, readLiveCity } from "../cities/queries.js";
 import { insertAll } from "../db/batches.js";
 import { Refusal, notFound } from "../refusal.js";
@@ -59,8 +60,7 @@ export async function insertVenues(trx, venues, now) {
 }
 
 export async function createVenue(trx, venue, now) {
-  await requireInCity(trx, venue);
-  const [id] = await insertVenues(trx, [venue], now);
+  const [id] = await insertVenues(trx, [await fitToCity(trx, venue)], now);
   return venueOfRow(await readVenueRow(trx, id));
 }
 
@@ -70,7 +70,7 @@ export async function editVenue(trx, id, { updatedAt: lastSeen, ...changes }, no
   const row = await readVenueRow(trx, id);
   if (row.updatedAt !== Date.parse(lastSeen)) throw new Refusal("edited_meanwhile");
   const before = venueOfRow(row);
-  await requireInCity(trx, { ...before, ...changes });
+  const { openingHours } = await fitToCity(trx, { ...before, ...changes });
 
   // Imports leave these fields alone from now on. A pin is one thing, so it moves as one.
   const edited = Object.keys(changes).filter(
@@ -79,10 +79,16 @@ export async function editVenue(trx, id, { updatedAt: lastSeen, ...changes }, no
   if (edited.includes("lat") || edited.includes("lon")) edited.push("lat", "lon");
   const editedFields = [...new Set([...JSON.parse(row.editedFields), ...edited])];
 
-  await rewriteVenueRows(trx, [{ ...row, ...columnsOf({ ...changes, editedFields }) }], now);
+  await rewriteVenueRows(
+    trx,
+    [{ ...row, ...columnsOf({ ...changes, openingHours, editedFields }) }],
+    now,
+  );
   return venueOfRow(await readVenueRow(trx, id));
 }
 
-async function requireInCity(trx, venue) {
-  if (!isInCity(venue, await readLiveCity(trx, venue.cityId))) throw new Refusal("outside_city");
+async function fitToCity(trx, venue) {
+  const city = await readLiveCity(trx, venue.cityId);
+  if (!isInCity(venue, city)) throw new Refusal("outside_city");
+  return withUsualCloses(venue, city);
 }

@@ -1,7 +1,8 @@
-import { replaceStreets } from "../../geocoder/store.js";
+import { countAddresses, replaceStreets } from "../../geocoder/store.js";
 import { createStreetList } from "../../geocoder/streetList.js";
 import { createColumns } from "../columns.js";
 import { readRecords } from "../files/records.js";
+import { checkLosses } from "../losses.js";
 import { SKIPPED, countIn, formatCount, requireUsableRows } from "../skipped.js";
 import { ADDRESS_COLUMNS, addressOfRecord } from "./addressOfRecord.js";
 
@@ -9,13 +10,14 @@ const MAX_MEGABYTES = 500;
 const MAX_ADDRESSES = 3_000_000;
 
 /** Replaces a city's addresses with a file's. Nothing is written until all of it has been read. */
-export async function importAddresses(db, city, file, { column, encoding, onRead, onStore }) {
+export async function importAddresses(db, city, file, options) {
+  const { column, encoding, dryRun, onRead, onStore } = options;
   const list = createStreetList();
   const skipped = {};
   let imported = 0;
   const columns = createColumns(ADDRESS_COLUMNS, column);
-  const options = { encoding, maxMegabytes: MAX_MEGABYTES, onProgress: onRead };
-  await readRecords(file, columns, options, (record) => {
+  const reading = { encoding, maxMegabytes: MAX_MEGABYTES, onProgress: onRead };
+  await readRecords(file, columns, reading, (record) => {
     const address = addressOfRecord(record, city);
     if (address.skipped) countIn(skipped, address.skipped);
     else if (!list.add(address)) countIn(skipped, SKIPPED.duplicate);
@@ -25,6 +27,11 @@ export async function importAddresses(db, city, file, { column, encoding, onRead
   });
   requireUsableRows(imported, skipped, city);
   const streets = list.streets();
-  await replaceStreets(db, city.id, streets, onStore);
-  return { imported, streets: streets.length, skipped };
+  const replaced = await countAddresses(db, city.id);
+  const objection = checkLosses(
+    [{ what: "addresses", had: replaced, lost: replaced - imported }],
+    options,
+  );
+  if (!dryRun) await replaceStreets(db, city.id, streets, onStore);
+  return { imported, streets: streets.length, skipped, replaced, objection };
 }

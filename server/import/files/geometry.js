@@ -1,4 +1,7 @@
+import { metresBetween } from "#domain/geo.js";
 import { degreesOf } from "../position.js";
+
+const MAX_PREMISES_RADIUS_M = 250;
 
 /** The middle of the box around some points, which is also what Overpass calls the centre. */
 export function centreOfPoints(points) {
@@ -11,7 +14,17 @@ export function centreOfPoints(points) {
   return { lat: middleOf("lat"), lon: middleOf("lon") };
 }
 
-export const centreOfGeometry = (geometry) => centreOfPoints(pointsOf(geometry));
+/** A geometry's centre, with its `shape` if that is no building's: a "line" or a "region". */
+export function placeOfGeometry(geometry) {
+  const points = pointsOf(geometry);
+  const centre = centreOfPoints(points);
+  if (!centre || points.length === 1) return centre;
+  if (/Line/.test(geometry.type) && metresBetween(points[0], points.at(-1)) > 0) {
+    return { ...centre, shape: "line" };
+  }
+  const isWide = points.some((point) => metresBetween(point, centre) > MAX_PREMISES_RADIUS_M);
+  return isWide ? { ...centre, shape: "region" } : centre;
+}
 
 function pointsOf(shape) {
   if (!Array.isArray(shape)) return shape ? pointsOf(shape.geometries ?? shape.coordinates) : [];

@@ -1,35 +1,44 @@
 import { JSONParser, TokenType } from "@streamparser/json";
-import { centreOfGeometry } from "./geometry.js";
+import { placeOfGeometry } from "./geometry.js";
 import { createOverpassReader } from "./overpass.js";
+import { isObject, withPaths } from "./properties.js";
 
 const MAX_DEPTH = 32;
 const MAX_KEYS_NAMED = 1000;
+const LISTS = ["features", "elements", "results", "records"];
 const OPENERS = [TokenType.LEFT_BRACE, TokenType.LEFT_BRACKET];
 const CLOSERS = [TokenType.RIGHT_BRACE, TokenType.RIGHT_BRACKET];
 
-/** Reads GeoJSON (a collection, or a feature per line), Overpass JSON or a list of flat objects. */
+/** Reads GeoJSON (a collection, or a feature per line), Overpass JSON or a list of objects. */
 export async function readJson({ chunks, columns, onRecord, onItemEnd }) {
   const keys = new Set();
   const overpass = createOverpassReader(emit);
 
-  function emit(properties, position) {
-    const names = Object.keys(properties);
-    if (keys.size < MAX_KEYS_NAMED) for (const name of names) keys.add(name);
-    onRecord({ ...columns.readerOf(names)(Object.values(properties)), ...position });
+  let hasGeometry = false;
+
+  function emit(properties, fromFormat) {
+    const { paths, values } = withPaths(properties);
+    for (const path of paths) {
+      if (keys.size < MAX_KEYS_NAMED || columns.countKnown([path]) > 0) keys.add(path);
+    }
+    hasGeometry ||= fromFormat !== undefined;
+    onRecord({ ...columns.readerOf(paths)(values), ...fromFormat });
   }
 
   function readItem(item, list) {
     onItemEnd();
     if (!isObject(item)) return;
     if (list === "elements") return overpass.add(item);
-    if (item.type !== "Feature" && list !== "features") return emit(item);
+    // Opendatasoft's older exports wrap each row in `fields`.
+    if (item.type !== "Feature" && list !== "features")
+      return emit(item.recordid ? { ...item.fields } : item);
     const { id, properties, geometry } = item;
-    emit({ ...(id === undefined ? {} : { id }), ...properties }, centreOfGeometry(geometry));
+    emit({ ...(id === undefined ? {} : { id }), ...properties }, placeOfGeometry(geometry));
   }
 
   function readDocument(document) {
-    if (Array.isArray(document) || document.features) return;
-    if (!document.elements) return readItem(document);
+    if (Array.isArray(document)) return;
+    if (!LISTS.some((list) => Array.isArray(document[list]))) return readItem(document);
     if (/error/.test(document.remark)) {
       throw new Error(`Overpass cut this export short: ${document.remark}`);
     }
@@ -37,7 +46,7 @@ export async function readJson({ chunks, columns, onRecord, onItemEnd }) {
 
   await parse(chunks, readItem, readDocument);
   overpass.finish();
-  const fault = keys.size > 0 && columns.faultOfChosen([...keys]);
+  const fault = keys.size > 0 && columns.faultOf([...keys], hasGeometry ? ["position"] : []);
   if (fault) throw new Error(fault);
 }
 
@@ -54,8 +63,7 @@ async function parse(chunks, onItem, onDocument) {
   };
   parser.onValue = ({ value, parent, stack }) => {
     const list = stack[1]?.key;
-    const isListed =
-      stack.length === 1 || (stack.length === 2 && /^(features|elements)$/.test(list));
+    const isListed = stack.length === 1 || (stack.length === 2 && LISTS.includes(list));
     try {
       if (isListed && Array.isArray(parent)) onItem(parent.pop(), list);
       else if (stack.length === 0 && isObject(value)) onDocument(value);
@@ -70,5 +78,3 @@ async function parse(chunks, onItem, onDocument) {
   if (depth > 0) throw new Error("The file is not valid JSON: it is cut short");
   if (!parser.isEnded) parser.end();
 }
-
-const isObject = (value) => typeof value === "object" && value !== null;

@@ -33,7 +33,7 @@ export function createOverpassReader(emit) {
   }
 
   function emitElement({ type, id, tags }, position) {
-    emit({ ...tags, "@id": id, "@type": type }, position);
+    emit({ ...tags, "@id": id, "@type": type }, { ...position, hasAllTags: true });
   }
 
   return { add, finish };

@@ -4,6 +4,7 @@ import { pipeline } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { createGunzip } from "node:zlib";
 import { TextDecoder, getBOMEncoding, normalizeEncoding } from "@exodus/bytes/encoding.js";
+import { refuseForeignFormat } from "./foreignFormats.js";
 
 export const MEGABYTE = 1024 * 1024;
 const CHUNK_BYTES = 64 * 1024;
@@ -19,6 +20,7 @@ export async function* readText(file, { encoding = "utf-8", maxMegabytes, onProg
   let bytesRead = 0;
   let afterReturn = false;
   for await (const bytes of open()) {
+    if (bytesRead === 0) refuseForeignFormat(bytes);
     bytesRead += bytes.length;
     // Node 20's own decoder gets œ and € wrong in Windows-1252.
     decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? encoding, { fatal: true });

@@ -7,6 +7,9 @@ const SAME_PLACE_M = 25;
 const RENAMED_WITHIN_M = 100;
 // About 111 m north to south, so neighbouring cells hold everything within either distance.
 const CELLS_PER_DEGREE = 1000;
+const AROUND = [-1, 0, 1];
+// Past this many in a cell, their position is a stand-in such as a postcode's centre.
+const MAX_NEIGHBOURS = 100;
 
 /** Recognises venues, each a `{ sourceId?, name, lat, lon }`, among those added to it. */
 export function createIdentityIndex() {
@@ -19,16 +22,11 @@ export function createIdentityIndex() {
     const keys = [`name ${name} ${cell}`];
     if (isOsmId(sourceId)) keys.push(`osm ${sourceId}`);
     else if (sourceId) keys.push(`id ${sourceId} ${cell}`, `named ${sourceId} ${name}`);
-    for (const key of keys) {
-      if (byKey.has(key)) byKey.get(key).push(venue);
-      else byKey.set(key, [venue]);
-    }
+    for (const key of keys) addUnder(byKey, key, venue);
   }
 
   function near(prefix, venue, metres) {
-    const cell = cellOf(venue);
-    return [cell - 1, cell, cell + 1]
-      .flatMap((neighbour) => byKey.get(`${prefix} ${neighbour}`) ?? [])
+    return AROUND.flatMap((north) => byKey.get(`${prefix} ${cellOf(venue) + north}`) ?? [])
       .filter((other) => metresBetween(other, venue) <= metres)
       .sort((a, b) => metresBetween(a, venue) - metresBetween(b, venue));
   }
@@ -47,6 +45,24 @@ export function createIdentityIndex() {
   const has = (venue) => withSameId(venue).length > 0 || withSamePlace(venue).length > 0;
 
   return { add, has, withSameId, withSamePlace };
+}
+
+/** A function that gives the venues around a point, whatever their names. */
+export function createNeighbourhood(venues) {
+  const keyAt = (venue, north, east) =>
+    `${cellOf(venue) + north} ${Math.floor(venue.lon * CELLS_PER_DEGREE) + east}`;
+  const byCell = new Map();
+  for (const venue of venues) addUnder(byCell, keyAt(venue, 0, 0), venue);
+
+  return (point, metres = SAME_PLACE_M) =>
+    AROUND.flatMap((north) => AROUND.map((east) => byCell.get(keyAt(point, north, east)) ?? []))
+      .flatMap((cell) => (cell.length > MAX_NEIGHBOURS ? [] : cell))
+      .filter((other) => metresBetween(other, point) <= metres);
+}
+
+function addUnder(lists, key, venue) {
+  if (lists.has(key)) lists.get(key).push(venue);
+  else lists.set(key, [venue]);
 }
 
 /** A stored venue as the file last gave it, so that a curator's changes do not hide it. */

@@ -1,29 +1,61 @@
+import { withUsualCloses } from "#domain/schedule.js";
 import { columnsOf } from "../../venues/rows.js";
-import { createIdentityIndex, identityOfRow, importedAsOf } from "./identity.js";
+import { identityOfRow, importedAsOf } from "./identity.js";
+import { matchToStored } from "./matching.js";
 
 const BLANKS = { address: "", openingHours: [], musicStyles: [], clientele: [], dressCode: "none" };
+const BLANK_COLUMNS = columnsOf(BLANKS);
+const LISTED_FIELDS = ["address", "openingHours"];
 
 /**
- * Sorts a file's venues into `additions`, `updates` and `unchanged`.
- * One that a curator has already made by hand is in none of them.
+ * What a file does to a city's stored rows: the `additions`, and `updates` and `archivals`, each of
+ * a `row` with the fields `given` and the `changes` that they make. The rest is only counted.
  */
-export function planImport(venues, rows) {
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const stored = createIdentityIndex();
-  for (const row of rows) stored.add(identityOfRow(row));
-  const matches = matchToStored(venues, stored);
+export function planImport(venues, rows, city, { archiveMissing }) {
+  const unlisted = new Map(rows.map((row) => [row.id, row]));
+  const matches = matchToStored(venues, rows.map(storedVenueOf));
   const blanks = blanksStatedBy(venues);
+  const plan = { additions: [], updates: [], unchanged: 0 };
 
-  const plan = { additions: [], updates: [], unchanged: [] };
   for (const venue of venues) {
     const given = { ...blanks, ...givenFields(venue), importedAs: importedAsOf(venue) };
-    const row = rowsById.get(matches.get(venue));
-    if (row) plan[changesTo(row, given) ? "updates" : "unchanged"].push({ id: row.id, given });
-    else if (stored.withSamePlace(venue).length === 0) {
-      plan.additions.push({ ...BLANKS, kind: "other", sourceId: null, ...given });
+    const row = unlisted.get(matches.get(venue)?.id);
+    unlisted.delete(row?.id);
+    if (!row) {
+      plan.additions.push(
+        withUsualCloses({ ...BLANKS, kind: "other", sourceId: null, ...given }, city),
+      );
+    } else if (row.importedAs) {
+      const update = updateOf(row, { ...fittedTo(row, given, city), status: "active" });
+      if (update.changes) plan.updates.push(update);
+      else plan.unchanged++;
     }
   }
-  return plan;
+
+  const missing = [...unlisted.values()]
+    .filter((row) => row.importedAs)
+    .map((row) => updateOf(row, { status: "archived" }))
+    .filter(({ changes }) => changes);
+  return { ...plan, missing, archivals: archiveMissing ? missing : [] };
+}
+
+/** How much of what the city's map has a plan would take away. */
+export function lossesOf({ updates, archivals }, rows) {
+  const isShown = (row) => row.status === "active";
+  const lossOf = (what, field) => {
+    const has = (row) => isShown(row) && row[field] !== BLANK_COLUMNS[field];
+    const loses = ({ row, changes }) => has(row) && !has({ ...row, ...changes });
+    return {
+      what,
+      had: rows.filter(has).length,
+      lost: [...updates, ...archivals].filter(loses).length,
+    };
+  };
+  return [
+    { what: "venues", had: rows.filter(isShown).length, lost: archivals.length },
+    lossOf("venues' hours", "openingHours"),
+    lossOf("venues' addresses", "address"),
+  ];
 }
 
 /** The columns that a file's fields would change, leaving a curator's alone; undefined if none. */
@@ -35,26 +67,29 @@ export function changesTo(row, given) {
   return changes.length > 0 ? Object.fromEntries(changes) : undefined;
 }
 
-// Names and places go first, because an id may be a row number that the next export shifts.
-function matchToStored(venues, stored) {
-  const matches = new Map();
-  const claimed = new Set();
-  for (const find of [stored.withSamePlace, stored.withSameId]) {
-    for (const venue of venues.filter((unmatched) => !matches.has(unmatched))) {
-      const match = find(venue).find(({ id, isImported }) => isImported && !claimed.has(id));
-      if (!match) continue;
-      matches.set(venue, match.id);
-      claimed.add(match.id);
-    }
-  }
-  return matches;
+// A kind that a curator chose says nothing of what the file called the venue.
+const storedVenueOf = (row) => ({
+  ...identityOfRow(row),
+  status: row.status,
+  kind: JSON.parse(row.editedFields).includes("kind") ? "other" : row.kind,
+});
+
+const updateOf = (row, given) => ({ row, given, changes: changesTo(row, given) });
+
+// Open ends follow the kind that the venue will have, which may be a curator's.
+function fittedTo(row, given, city) {
+  const { kind } = changesTo(row, { kind: given.kind ?? row.kind }) ?? row;
+  const openingHours = given.openingHours ?? JSON.parse(row.openingHours);
+  return withUsualCloses({ ...given, kind, openingHours }, city);
 }
 
 // A file that gives some venue's hours says that the others' are unknown. One that gives none
 // says nothing about hours, and so must not erase those that another file gave.
 const blanksStatedBy = (venues) =>
   Object.fromEntries(
-    Object.entries(BLANKS).filter(([field]) => venues.some((venue) => venue[field] !== undefined)),
+    LISTED_FIELDS.filter((field) => venues.some((venue) => venue[field] !== undefined)).map(
+      (field) => [field, BLANKS[field]],
+    ),
   );
 
 const givenFields = (venue) =>

@@ -39,7 +39,7 @@ export async function addVenues(db, cityId, venues, { lastNumber, now, onProgres
 /** Each row is read again under the lock, since a curator may have edited it meanwhile. */
 export function updateVenues(db, cityId, updates, { now, onProgress }) {
   const updateBatch = async (trx, batch) => {
-    const givenById = new Map(batch.map(({ id, given }) => [id, given]));
+    const givenById = new Map(batch.map(({ row, given }) => [row.id, given]));
     const ids = [...givenById.keys()];
     const rows = await trx.selectFrom("venues").selectAll().where("id", "in", ids).execute();
     const changed = rows.map((row) => ({

@@ -1,38 +1,75 @@
-import { CLIENTELES, DRESS_CODES, KINDS, MUSIC_STYLES } from "#domain/traits.js";
-import { keyOf } from "../columns.js";
+import { CLIENTELES, DRESS_CODES, MUSIC_STYLES } from "#domain/traits.js";
+import { isYes, keyOf } from "../columns.js";
+import { kindCellOf } from "./kinds.js";
 
-const byKey = (values) => new Map(values.map((value) => [keyOf(value), value]));
-const meaning = (value, words) => words.map((word) => [keyOf(word), value]);
+const byKey = (values, synonyms = {}) =>
+  new Map(
+    values.flatMap((value) =>
+      [value, ...(synonyms[value] ?? [])].map((word) => [keyOf(word), value]),
+    ),
+  );
 
-const KIND_BY_KEY = new Map([
-  ...byKey(KINDS),
-  ...meaning("pub", ["bar", "biergarten", "pub / bar", "wine bar", "бар", "паб"]),
-  ...meaning("cocktail_bar", ["bar à cocktails", "коктейль-бар"]),
-  ...meaning("nightclub", ["discothèque", "boîte de nuit", "нічний клуб"]),
-]);
-
-export const TRAIT_BY_KEY = {
-  musicStyles: byKey(MUSIC_STYLES),
-  clientele: byKey(CLIENTELES),
+const TRAIT_BY_KEY = {
+  musicStyles: byKey(MUSIC_STYLES, {
+    hip_hop: ["rap"],
+    latin: ["latino", "salsa", "reggaeton"],
+    rock: ["metal", "punk", "hard rock"],
+    live: ["live music"],
+  }),
+  clientele: byKey(CLIENTELES, { lgbtq: ["lgbt", "gay", "lesbian"] }),
   dressCode: byKey(DRESS_CODES),
 };
 
+// A trait, the field in which OpenStreetMap says yes to it, and the categories that imply it.
+const IMPLIED = {
+  musicStyles: [
+    { trait: "live", flag: "liveMusic", category: /music.venue|live.music|piano.bar/i },
+    { trait: "jazz", category: /jazz/i },
+    { trait: "rock", category: /rock.(?:club|bar)/i },
+    { trait: "latin", category: /salsa/i },
+  ],
+  clientele: [{ trait: "lgbtq", flag: "lgbtq", category: /\b(?:gay|lesbian|lgbt)/i }],
+};
+
+export const TRAIT_FIELDS = {
+  musicStyles: ["music styles", "music style", "music"],
+  dressCode: ["dress code"],
+  clientele: ["clientele"],
+  musicGenre: ["music_genre"],
+  liveMusic: ["live_music", "music:live"],
+  lgbtq: ["lgbtq", "gay", "lesbian", /^(?:lgbtq|gay)(?:men|women|bears|trans|only)$/],
+};
+
+/** A record's traits; undefined where it says nothing. `onUnknown` hears of words left out. */
+export function traitsOf(record, onUnknown) {
+  function listedIn(cell, field) {
+    if (cell === undefined) return undefined;
+    const traits = keysIn(cell).map((key) => TRAIT_BY_KEY[field].get(key));
+    if (traits.includes(undefined)) onUnknown();
+    return traits.filter(Boolean);
+  }
+
+  function allOf(field, tagged = []) {
+    const listed = listedIn(record[field], field);
+    const implied = IMPLIED[field]
+      .filter(({ flag, category }) => isYes(record[flag]) || category.test(kindCellOf(record)))
+      .map(({ trait }) => trait);
+    const traits = [...(listed ?? []), ...tagged, ...implied];
+    return traits.length > 0 ? [...new Set(traits)] : listed;
+  }
+
+  const dressCodes = listedIn(record.dressCode, "dressCode");
+  return {
+    musicStyles: allOf("musicStyles", listedIn(record.musicGenre, "musicStyles")),
+    clientele: allOf("clientele"),
+    dressCode: dressCodes && (dressCodes[0] ?? "none"),
+  };
+}
+
 /** The words of a cell such as "Techno; hip hop", "30+" or ["techno"], as keys. */
-export const keysIn = (cell) =>
+const keysIn = (cell) =>
   cell
     .replace("30+", "thirty_plus")
     .split(/[;,|/]/)
     .map(keyOf)
     .filter(Boolean);
-
-/** A record's kind: `fallback` if it names none, and null if what it names is not nightlife. */
-export function kindOf(record, fallback) {
-  const keys = keysIn(record.kind ?? "");
-  if (keys.length === 0)
-    return fallback === "pub" && hasCocktails(record) ? "cocktail_bar" : fallback;
-  const key = keys.find((known) => KIND_BY_KEY.has(known));
-  return key === "bar" && hasCocktails(record) ? "cocktail_bar" : (KIND_BY_KEY.get(key) ?? null);
-}
-
-const hasCocktails = ({ cocktails = "", cuisine = "" }) =>
-  /^(yes|true|1|only|served|oui)$/i.test(cocktails) || /cocktail/i.test(cocktails + cuisine);

@@ -2,32 +2,45 @@ import { venueInput } from "#domain/inputs.js";
 import { characterCount } from "#domain/text.js";
 import { formatAddress } from "../../geocoder/addressText.js";
 import { asTyped } from "../columns.js";
+import { parseOpeningHours } from "../hours/openingHours.js";
 import { POSITION_FIELDS, POSITION_NEED, placeInCity } from "../position.js";
 import { SKIPPED } from "../skipped.js";
 import { STREET_ADDRESS_FIELDS, streetAddressOf } from "../streetAddress.js";
-import { parseOpeningHours } from "./openingHours.js";
-import { TRAIT_BY_KEY, keysIn, kindOf } from "./traits.js";
+import { kindOf } from "./kinds.js";
+import { STANDING_FIELDS } from "./standing.js";
+import { TRAIT_FIELDS, traitsOf } from "./traits.js";
 
 export const VENUE_COLUMNS = {
   fields: {
     name: [
       ...["name", "nom", "назва", "venue", "venue name", "business name", "business_n"],
-      ...["dba name", "dba", "name:en", "name:fr", "name:uk"],
+      ...["dba name", "dba", "name:en", "name:fr", "name:uk", "names.primary"],
     ],
     ...POSITION_FIELDS,
-    kind: ["kind", "amenity", "fclass", "venue kind", "venue type", "type", "category", "тип"],
-    id: ["source id", "id"],
+    kind: ["kind", "venue kind"],
+    amenity: ["amenity", "fclass"],
+    placeCategory: [
+      "fsq_category_labels",
+      "categories.primary",
+      "taxonomy.primary",
+      "basic_category",
+    ],
+    category: [
+      ...["venue type", "primary type", "type", "category", "тип", "категорія"],
+      /categor(?:y|ies?)0?(?:name|label|title)?s?$/,
+    ],
+    id: ["source id", "id", "fsq_place_id", "place id"],
     osmId: ["@id", "osm_id"],
     osmWayId: ["osm_way_id"],
     osmType: ["@type", "osm_type"],
     openingHours: ["opening_hours", "hours", "horaires", "години роботи"],
-    musicStyles: ["music styles", "music style", "music"],
-    dressCode: ["dress code"],
-    clientele: ["clientele"],
     cocktails: ["cocktails", "drink:cocktail", "drink:cocktails"],
     cuisine: ["cuisine", "bar"],
+    ...TRAIT_FIELDS,
+    ...STANDING_FIELDS,
     ...STREET_ADDRESS_FIELDS,
   },
+  shown: ["name", ...Object.keys(STREET_ADDRESS_FIELDS)],
   needs: [[["name"]], POSITION_NEED],
 };
 
@@ -38,6 +51,7 @@ export const isOsmId = (id) => OSM_ID.test(id);
 export const isFromOsm = (record) =>
   isOsmId(record.id) ||
   record.osmId !== undefined ||
+  record.amenity !== undefined ||
   (record.tags !== undefined && /"(amenity|addr:\w+|name:\w+|source)"/.test(record.tags));
 
 /**
@@ -53,12 +67,6 @@ export function createVenueReader(city, fallbackKind, onNote) {
     return hoursByText.get(text) ?? [];
   }
 
-  function traitsOf(field, cell) {
-    const traits = keysIn(cell).map((key) => TRAIT_BY_KEY[field].get(key));
-    if (traits.includes(undefined)) onNote("unknown traits");
-    return [...new Set(traits.filter(Boolean))];
-  }
-
   function addressOf(record) {
     const parts = streetAddressOf(record);
     const text = record.address || (parts.street && formatAddress(parts));
@@ -68,7 +76,7 @@ export function createVenueReader(city, fallbackKind, onNote) {
   }
 
   return (record) => {
-    const { name = "", openingHours, musicStyles, dressCode, clientele } = record;
+    const { name = "", openingHours } = record;
     const kind = kindOf(record, fallbackKind);
     if (kind === null) return { skipped: SKIPPED.notNightlife };
     if (!venueInput.shape.name.safeParse(name).success) {
@@ -80,9 +88,7 @@ export function createVenueReader(city, fallbackKind, onNote) {
       ...{ sourceId: sourceIdOf(record), name, kind, ...place },
       address: ifGiven(record.address ?? record.street, () => addressOf(record)),
       openingHours: ifGiven(openingHours, hoursOf),
-      musicStyles: ifGiven(musicStyles, (cell) => traitsOf("musicStyles", cell)),
-      clientele: ifGiven(clientele, (cell) => traitsOf("clientele", cell)),
-      dressCode: ifGiven(dressCode, (cell) => traitsOf("dressCode", cell)[0] ?? "none"),
+      ...traitsOf(record, () => onNote("unknown traits")),
     };
   };
 }

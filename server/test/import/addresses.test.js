@@ -8,6 +8,11 @@ const REGISTERS = {
     "numero;rep;nom_voie;code_postal;x;y;lon;lat\n4;bis;Rue Neuve;75001;650852.91;6862571.27;2.33;48.86",
     "4 bis Rue Neuve, 75001",
   ],
+  "France's BAL": [
+    "strasbourg",
+    "voie_nom;numero;suffixe;position;long;lat\nQuai Bas;7;ter;entrée;7.75;48.58",
+    "7 ter Quai Bas",
+  ],
   OpenAddresses: [
     "san-francisco",
     "LON,LAT,NUMBER,STREET,UNIT,CITY,POSTCODE\n-122.42,37.77,15,OAK ST,2,,94102",
@@ -42,22 +47,63 @@ for (const [name, [cityId, content, address]] of Object.entries(REGISTERS)) {
 
 test("counts addresses, streets and skipped rows", async (t) => {
   const bench = await createWorkbench(t);
-  const counts = await bench.importAddresses(
+  const { imported, streets, skipped } = await bench.importAddresses(
     lines(
       "number,street,lat,lon",
       ...["1,Rue Neuve,48.85,2.35", "1,Rue Neuve,48.85,2.35", "2,RUE NEUVE,48.851,2.35"],
       ...[",Rue Neuve,48.85,2.35", "3,,48.85,2.35", "4,Rue Neuve,,", "5,Rue Neuve,45.7,4.8"],
     ),
   );
-  assert.deepEqual(counts, {
-    imported: 2,
-    streets: 1,
-    skipped: {
-      duplicate: 1,
-      "no number": 1,
-      "no street": 1,
-      "no position": 1,
-      "outside the city": 1,
+  assert.deepEqual(
+    { imported, streets, skipped },
+    {
+      imported: 2,
+      streets: 1,
+      skipped: {
+        duplicate: 1,
+        "no number": 1,
+        "no street": 1,
+        "no position": 1,
+        "outside the city": 1,
+      },
     },
-  });
+  );
+});
+
+test("reads Kyiv's addresses from one cell", async (t) => {
+  const bench = await createWorkbench(t);
+  const cells = {
+    "вулиця Липова, 9 В": "вулиця Липова, 9 В",
+    "вулиця Липова, 1-3/5": "вулиця Липова, 1-3/5",
+    "вулиця Липова 10А/2": "вулиця Липова, 10А/2",
+    "Осокорки, вулиця Садова, 21": "вулиця Садова, 21",
+    "01001, м. Київ, вулиця Садова, буд. 4": "вулиця Садова, 4",
+    "8 Березня вулиця, 5": "8 Березня вулиця, 5",
+  };
+  const rows = Object.keys(cells).map((cell) => `${cell};50.45;30.52`);
+  await bench.importAddresses(lines("адреса;lat;lon", ...rows), { cityId: "kyiv" });
+
+  for (const address of Object.values(cells)) {
+    assert.equal((await bench.geocode(address, "kyiv")).candidates[0]?.address, address);
+  }
+});
+
+test("a file with far fewer addresses replaces the city's only by force", async (t) => {
+  const bench = await createWorkbench(t);
+  const fileOf = (count) =>
+    lines(
+      "number,street,lat,lon",
+      ...Array.from({ length: count }, (_, at) => `${at + 1},Rue Neuve,48.85,2.35`),
+    );
+  const nearestToTen = async () => (await bench.geocode("10 rue Neuve")).candidates[0].address;
+  await bench.importAddresses(fileOf(10));
+
+  await assert.rejects(bench.importAddresses(fileOf(7)), /lose 3 of 10 addresses.*--force/);
+  assert.match((await bench.importAddresses(fileOf(7), { dryRun: true })).objection, /3 of 10/);
+  assert.equal(await nearestToTen(), "10 Rue Neuve");
+
+  await bench.importAddresses(fileOf(8));
+  assert.equal(await nearestToTen(), "8 Rue Neuve");
+  await bench.importAddresses(fileOf(1), { force: true });
+  assert.equal(await nearestToTen(), "1 Rue Neuve");
 });

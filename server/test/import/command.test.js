@@ -45,3 +45,38 @@ test("a failure exits non-zero with one line that names the cause", async (t) =>
   }
   assert.deepEqual(await bench.venues(), []);
 });
+
+test("--dry-run prints what the real run then does, and writes nothing", async (t) => {
+  const bench = await createWorkbench(t);
+  await bench.importVenues(lines("name,lat,lon", "Le Phare,48.85,2.35", "Le Quai,48.86,2.36"));
+  const before = [await bench.venues(), await bench.city()];
+  const file = await bench.save(
+    lines("name,amenity,lat,lon", "Le Phare,pub,48.85,2.35", "La Tour,bar,48.87,2.3"),
+  );
+  const run = async (...options) =>
+    (await bench.run("venues", file, "--city", "paris", "--archive-missing", ...options)).stdout;
+
+  const preview = await run("--dry-run");
+  assert.match(
+    preview,
+    /add "La Tour" \(pub\)\n.*update "Le Phare" \(kind\)\n.*archive "Le Quai"\n.*--force/,
+  );
+  assert.deepEqual([await bench.venues(), await bench.city()], before);
+
+  const done = await run("--force");
+  assert.match(done, /Added: 1\nUpdated: 1\n[^]*Archived: 1\n$/);
+  assert.ok(preview.startsWith(done));
+});
+
+test("the summary says when most kinds are unknown", async (t) => {
+  const bench = await createWorkbench(t);
+  const words = [
+    "venues",
+    await bench.save(lines("name,lat,lon", "Le Phare,48.85,2.35")),
+    "--city",
+    "paris",
+  ];
+
+  assert.match((await bench.run(...words)).stdout, /Most kinds are unknown.*--kind pub/);
+  assert.doesNotMatch((await bench.run(...words, "--kind", "pub")).stdout, /unknown/);
+});

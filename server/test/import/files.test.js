@@ -45,9 +45,30 @@ const SAME_AS_CLEAN = {
   "gzipped GeoJSON": [gzipSync(GEOJSON)],
   "a feature per line": [lines(...FEATURES.map((one) => JSON.stringify(one)))],
   "a list of objects": [OBJECTS],
+  "a position as an object": [
+    OBJECTS.map(({ lat, lon, ...row }) => ({ ...row, geo_point_2d: { lon, lat } })),
+  ],
+  "Opendatasoft's records": [
+    { records: OBJECTS.map((fields) => ({ recordid: fields.name, fields })) },
+  ],
+  "a named path": [
+    OBJECTS.map(({ street, ...row }) => ({ ...row, on: [{ axis: street }] })),
+    { column: [["street", "on.0.axis"]] },
+  ],
 };
 
 const REFUSED = {
+  PBF: [Buffer.from("\0\0\0\r\n\tOSMHeader\x18"), /OpenStreetMap PBF.*osmium export/],
+  "gzipped OSM XML": [
+    gzipSync('<?xml version="1.0"?>\n<osm version="0.6">'),
+    /OpenStreetMap XML.*osmium/,
+  ],
+  xlsx: [Buffer.from("PK\x03\x04\x14\0[Content_Types].xml"), /xlsx.*Save it as CSV/],
+  zip: [Buffer.from("PK\x03\x04\x14\0bars.csv"), /zip archive.*Unzip/],
+  "a key that JSON lacks": [
+    JSON.stringify(OBJECTS).replaceAll('"lat"', '"north"'),
+    /--column lat=HEADER.*has: name, number/,
+  ],
   "an empty file": ["", /is empty/],
   "only a header": [lines(HEADERS.join(",")), /has no rows/],
   "an unnamed code page": [iconv.encode(CSV, "windows-1252"), /not UTF-8.*--encoding/],

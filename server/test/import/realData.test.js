@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
 import { metresBetween } from "#domain/geo.js";
 import { venueInput } from "#domain/inputs.js";
+import { parseOpeningHours } from "../../import/hours/openingHours.js";
 import { createWorkbench } from "./support.js";
 
 const FOLDER = process.env.NIGHTLIFE_SAMPLE_DATA;
@@ -25,7 +27,7 @@ test(
     assert.match(await loadBars(), /Added: 0\nUpdated: 0\n/);
     const bars = await bench.venues();
     assert.ok(bars.length >= 1340, `${bars.length} bars`);
-    assert.ok(bars.filter((bar) => bar.openingHours.length > 0).length >= 270);
+    assert.ok(bars.filter((bar) => bar.openingHours.length > 0).length >= 277);
     assert.deepEqual((await bench.city()).credits, ["© OpenStreetMap contributors"]);
 
     const stdout = await load(bench, "addresses", "paris-ban-adresses-75.csv.gz", "paris");
@@ -44,7 +46,7 @@ test(
 for (const [name, cityId, count, credits] of [
   ["strasbourg-osm-fr-bars.csv", "strasbourg", 115, 1],
   ["san-francisco-abc-bar-licences.csv", "san-francisco", 405, 0],
-  ["los-angeles-osm-2012.csv", "los-angeles", 20, 1],
+  ["los-angeles-osm-2012.csv", "los-angeles", 19, 1],
 ]) {
   test(`${name} gives ${count} valid venues`, { skip }, async (t) => {
     const bench = await createWorkbench(t);
@@ -65,3 +67,10 @@ for (const [name, cityId, typed, found] of [
     assert.equal(candidates[0].address.split(",")[0], found);
   });
 }
+
+test("94% of the ways in which France's bars write their hours are read", { skip }, async () => {
+  const list = await readFile(path.join(FOLDER, "venues", "opening-hours-france.txt"), "utf8");
+  const texts = list.trim().split("\n");
+
+  assert.ok(texts.filter(parseOpeningHours).length / texts.length >= 0.94);
+});

@@ -27,7 +27,7 @@ test("the same file again changes nothing, and a changed one tells running serve
   assert.deepEqual([await bench.venues(), await versionOf(bench)], [venues, version]);
 
   const changed = content.replace("Fr 18:00-02:00", "");
-  assert.deepEqual(tally(await bench.importVenues(changed, LATER)), [0, 1, 1]);
+  assert.deepEqual(tally(await bench.importVenues(changed, { ...LATER, force: true })), [0, 1, 1]);
   const [phare, quai] = await bench.venues();
   assert.deepEqual([phare.openingHours, Date.parse(phare.updatedAt)], [[], LATER.now]);
   assert.deepEqual(quai, venues[1]);

@@ -1,0 +1,70 @@
+import { distance } from "fastest-levenshtein";
+import { keyOf } from "../columns.js";
+import { createIdentityIndex, createNeighbourhood } from "./identity.js";
+import { labelsIn } from "./kinds.js";
+
+const SAME_SPOT_M = 10;
+const MAX_SHARE_RESPELT = 0.3;
+const COMMON_WORDS = / (?:le|la|les|l|the|and|et|chez|bar|pub|cafe|club|бар|паб|клуб)(?= )/g;
+
+/** Maps a file's venues to the stored identities that they are, from the surest sign to the least. */
+export function matchToStored(venues, identities) {
+  const matches = new Map();
+  const unclaimed = new Set(identities);
+  const unmatched = () => venues.filter((venue) => !matches.has(venue));
+
+  function claim(find) {
+    for (const venue of unclaimed.size > 0 ? unmatched() : []) {
+      const match = find(venue).find((identity) => unclaimed.has(identity));
+      if (unclaimed.delete(match)) matches.set(venue, match);
+    }
+  }
+
+  const stored = createIdentityIndex();
+  identities.forEach(stored.add);
+  // Names and places go first, because an id may be a row number that the next export shifts.
+  claim((venue) => stored.withSamePlace(venue).filter(({ isImported }) => isImported));
+  claim(stored.withSameId);
+
+  const storedNear = createNeighbourhood(unclaimed);
+  claim((venue) => [
+    ...stored.withSamePlace(venue),
+    ...storedNear(venue).filter((other) => isRespelling(venue.name, other.name)),
+  ]);
+
+  const renames = renamesAmong(unmatched(), [...unclaimed].filter(isListed));
+  const lacking = [...unclaimed].filter(isListed).length - renames.size;
+  // A file that lacks most of the city is another list, whose bar may well share an address.
+  if (lacking <= identities.filter(isListed).length / 2) claim((venue) => renames.get(venue) ?? []);
+  return matches;
+}
+
+// A new name where an archived bar stood is a new bar.
+const isListed = ({ isImported, status }) => isImported && status === "active";
+
+/** One bar has left a spot and one has come, with neither ids nor kinds to tell them apart. */
+function renamesAmong(arrivals, departures) {
+  if (departures.length === 0) return new Map();
+  const arrivedNear = createNeighbourhood(arrivals);
+  const leftNear = createNeighbourhood(departures);
+  const pairs = arrivals.map((venue) => [venue, leftNear(venue, SAME_SPOT_M)]);
+  return new Map(
+    pairs.filter(
+      ([venue, [old, ...others]]) =>
+        old &&
+        others.length === 0 &&
+        arrivedNear(old, SAME_SPOT_M).length === 1 &&
+        !(venue.sourceId && old.sourceId) &&
+        [venue.kind ?? old.kind, "other"].includes(old.kind),
+    ),
+  );
+}
+
+function isRespelling(...names) {
+  const [one, other] = names.map((name) =>
+    keyOf(labelsIn(name).join("").replace(COMMON_WORDS, "")),
+  );
+  const digitsOf = (text) => text.replace(/\D/g, "");
+  const slips = Math.max(one.length, other.length) * MAX_SHARE_RESPELT;
+  return one !== "" && digitsOf(one) === digitsOf(other) && distance(one, other) <= slips;
+}
