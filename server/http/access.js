@@ -13,7 +13,7 @@ export function guardRoutes(app, { userOf, pace }) {
     request.token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
     request.user = request.token && (await userOf(request.token));
     if (!request.user) throw new Refusal("sign_in_required");
-    await pace.awaitTurn(request.user.id);
+
     pace.count(request.user.id);
     if (request.routeOptions.config.access === "curator" && request.user.role !== "curator") {
       throw new Refusal("curator_only");
