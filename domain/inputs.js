@@ -1,4 +1,5 @@
 // What users may send, declared once for the app's forms and the server's routes.
+import countries from "i18n-iso-countries/index.js";
 import { z } from "zod";
 import { characterCount } from "./text.js";
 import { CLIENTELES, DRESS_CODES, KINDS, MUSIC_STYLES } from "./traits.js";
@@ -53,7 +54,8 @@ export const email = z
 export const signInInput = z.object({ email, password: ofLength(z.string(), 1, 200) });
 
 export const registerInput = z.object({
-  email,
+  // Asked of new accounts only, so that any stored address still signs in.
+  email: email.regex(/@[^.]+(\.[^.]+)*\.[^.]{2,}$/, "Not an e-mail address"),
   password: ofLength(z.string(), 8, 200),
   displayName: text(1, 40),
   locale: z.enum(LOCALES).optional(),
@@ -99,5 +101,8 @@ export const candidateInput = z.object({
     .string()
     .trim()
     .toUpperCase()
-    .regex(/^[A-Z]{2}$/, "Use a two-letter country code"),
+    .refine(
+      (code) => code.length === 2 && code in countries.getAlpha2Codes(),
+      "Use a country's two-letter code",
+    ),
 });

@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { metresBetween, moveBy } from "#domain/geo.js";
 import { LOCALES } from "#domain/inputs.js";
-import { replaceAddresses } from "../server/geocoder/store.js";
-import { BASTILLE, startServer } from "../server/test/support/server.js";
+import { BASTILLE } from "../server/test/support/server.js";
 import {
   SMALL_PHONE,
   auditScreen,
@@ -12,35 +11,18 @@ import {
   seeText,
   tap,
 } from "./support/app.js";
+import {
+  ADDRESS,
+  DOOR,
+  field,
+  findAddress,
+  openList,
+  row,
+  startWithCurator,
+} from "./support/console.js";
 import { textsIn } from "./support/texts.js";
 
-const DOOR = moveBy(BASTILLE, 60, 40);
-const ADDRESS = "12 rue de Lappe";
-
-const field = (page, name) => inFront(page, page.getByRole("textbox", { name, exact: true }));
-const row = (page, text) => inFront(page, page.getByRole("button").filter({ hasText: text }));
 const pins = (page) => page.getByTestId("pin");
-
-async function setUp(t) {
-  const server = await startServer(t);
-  const user = await server.signUp("cora", "curator");
-  await replaceAddresses(server.db, "paris", [{ number: "12", street: "Rue de Lappe", ...DOOR }]);
-  const storedVenues = async (cityId = "paris") =>
-    (await server.call("GET", `/curator/venues?cityId=${cityId}`, user)).body.venues;
-  return { server, user, storedVenues };
-}
-
-async function openList(t, server, user, title) {
-  const page = await openApp(t, server, { user });
-  await tap(page, "Profile", "tab");
-  await tap(page, title);
-  return page;
-}
-
-async function findAddress(page, address) {
-  await field(page, "Address").fill(address);
-  await tap(page, "Find on map");
-}
 
 async function dragPin(page) {
   await page.getByTestId("venue-pin").hover();
@@ -53,7 +35,7 @@ async function dragPin(page) {
 browserTest(
   "Check 11: a venue is pinned at its address, and leaves the map when archived",
   async (t) => {
-    const { server, user, storedVenues } = await setUp(t);
+    const { server, user, storedVenues } = await startWithCurator(t);
     const page = await openList(t, server, user, "Venues");
     await seeText(page, "This city has no venues yet");
     await row(page, "Add a venue").click();
@@ -92,7 +74,7 @@ browserTest(
 );
 
 browserTest("an edit over someone else's is refused, then keeps both", async (t) => {
-  const { server, user, storedVenues } = await setUp(t);
+  const { server, user, storedVenues } = await startWithCurator(t);
   const [venue] = await server.addVenues([{ name: "Le Motel" }]);
   const page = await openList(t, server, user, "Venues");
   await row(page, "Le Motel").click();
@@ -112,7 +94,7 @@ browserTest("an edit over someone else's is refused, then keeps both", async (t)
 });
 
 browserTest("a dragged pin survives another search and a save that fails offline", async (t) => {
-  const { server, user, storedVenues } = await setUp(t);
+  const { server, user, storedVenues } = await startWithCurator(t);
   const page = await openList(t, server, user, "Venues");
   await row(page, "Add a venue").click();
   await findAddress(page, "3 impasse Introuvable");
@@ -138,7 +120,7 @@ browserTest("a dragged pin survives another search and a save that fails offline
 browserTest(
   "the list searches 2,500 venues, and the form says when a city has no addresses",
   async (t) => {
-    const { server, user } = await setUp(t);
+    const { server, user } = await startWithCurator(t);
     await server.addVenues(
       Array.from({ length: 2500 }, (_, at) => ({
         name: `Café ${at}`,
@@ -162,7 +144,7 @@ browserTest(
 );
 
 browserTest("a status set in the inbox reaches the sender", async (t) => {
-  const { server, user } = await setUp(t);
+  const { server, user } = await startWithCurator(t);
   const { token } = await server.signUp("gus");
   await server.call("POST", "/feedback", {
     token,
@@ -178,12 +160,12 @@ browserTest("a status set in the inbox reaches the sender", async (t) => {
 });
 
 browserTest("a candidate city is added, shows its votes, is renamed and removed", async (t) => {
-  const { server, user } = await setUp(t);
+  const { server, user } = await startWithCurator(t);
   const page = await openList(t, server, user, "Candidate cities");
   await page.getByRole("button", { name: "Add a city" }).first().click();
   await field(page, "City name").fill("Tbilissi");
   await tap(page, "Save");
-  await seeText(page, "Use two letters, such as DE");
+  await seeText(page, "Use a country’s code, such as DE");
   await field(page, "Country code (2 letters)").fill("ge");
   await tap(page, "Save");
   await row(page, "Tbilissi").click();
@@ -194,7 +176,7 @@ browserTest("a candidate city is added, shows its votes, is renamed and removed"
   await server.call("PUT", "/vote", { token: user.token, body: { cityId: id } });
   await field(page, "City name").fill("Tbilisi");
   await tap(page, "Save");
-  await seeText(page, `GE · 1 vote ID: ${id}`);
+  await seeText(page, `Georgia · 1 vote ID: ${id}`);
   await row(page, "Tbilisi").click();
   await tap(page, "Remove city");
   await tap(page, "Remove");
@@ -205,7 +187,7 @@ browserTest("a candidate city is added, shows its votes, is renamed and removed"
 for (const language of LOCALES) {
   browserTest(`the console is accessible and fits a small phone in ${language}`, async (t) => {
     const { curator, profile, common, tabs } = textsIn(language);
-    const { server, user } = await setUp(t);
+    const { server, user } = await startWithCurator(t);
     const [venue] = await server.addVenues([
       { name: "Le Comptoir Général du Faubourg Saint-Antoine", address: ADDRESS },
     ]);

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { cityNameIn } from "#domain/cityNames.js";
 import { moveBy } from "../domain/geo.js";
 import { BASTILLE, FRIDAY_EVENING } from "../server/test/support/server.js";
 import { SMALL_PHONE, auditScreen, browserTest, openApp, seeText, tap } from "./support/app.js";
@@ -179,7 +180,7 @@ for (const language of ["en", "fr", "uk"]) {
       await auditScreen(page, "map");
       await visit("filters", () => tap(page, words.filters.title));
       await close();
-      await visit("cities", () => tap(page, words.cityNames.paris));
+      await visit("cities", () => tap(page, cityNameIn(language, { name: "Paris" })));
       await close();
       await visit("detail", () => openVenue(page, "Le Très"));
       await tap(page, words.favourites.save);

@@ -21,12 +21,21 @@ export const browserTest = (name, run) =>
 
 /**
  * Opens the preview as a new phone, past onboarding unless `fresh`, and signed in as `user` (from
- * the server's signUp) if given. With `position: null`, location is denied. `before` runs in the page first.
+ * the server's signUp) if given. With `position: null`, location is denied. `before` runs in the page first,
+ * and `ownClock` lets the test pause its time.
  */
 export async function openApp(
   t,
   server,
-  { position = BASTILLE, user, language = "en", viewport = LARGE_PHONE, fresh, before } = {},
+  {
+    position = BASTILLE,
+    user,
+    language = "en",
+    viewport = LARGE_PHONE,
+    fresh,
+    before,
+    ownClock,
+  } = {},
 ) {
   launching ??= launchChromium();
   const context = await (
@@ -55,6 +64,7 @@ export async function openApp(
       for (const [key, value] of entries) localStorage.setItem(key, value);
   }, Object.entries(stored));
   if (before) await context.addInitScript(before);
+  if (ownClock) await context.clock.install();
   const page = await context.newPage();
   await page.goto(server.url);
   return page;
@@ -105,3 +115,6 @@ function clippedTexts() {
 function record(state) {
   return JSON.stringify({ state, version: 1 });
 }
+
+export const fill = (page, label, text) =>
+  inFront(page, page.getByLabel(label, { exact: true })).fill(text);

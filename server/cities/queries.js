@@ -1,6 +1,9 @@
-import { foldText } from "#domain/text.js";
 import { randomId } from "../db/ids.js";
+import { requireUnchanged } from "../db/unchanged.js";
 import { Refusal, notFound } from "../refusal.js";
+import { isCalled, slugOf } from "./names.js";
+
+const MAX_SLUG_LENGTH = 50;
 
 export function cityOfRow(row) {
   const {
@@ -31,24 +34,37 @@ export async function readLiveCity(db, id) {
   throw new Refusal("not_found", { message });
 }
 
-export async function createCandidate(db, { name, country }) {
+export async function createCandidate(trx, { name, country }) {
+  await requireNewCity(trx, { name, country });
   const insert = (id) =>
-    db
+    trx
       .insertInto("cities")
       .values({ id, name, country, status: "candidate" })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();
   // An operator types this id to launch the city, so it is the name wherever that can be.
-  const slug =
-    foldText(name)
-      .match(/[a-z0-9]+/g)
-      ?.join("-") ?? "city";
+  const slug = slugOf(name).slice(0, MAX_SLUG_LENGTH) || country.toLowerCase();
   return cityOfRow((await insert(slug)) ?? (await insert(`${slug}-${randomId()}`)));
 }
 
-export async function updateCandidate(trx, id, changes) {
+export async function updateCandidate(trx, id, { was, ...changes }) {
+  const row = await changeCandidate(trx, id, {});
+  requireUnchanged(row, changes, was);
+  await requireNewCity(trx, { ...row, ...changes });
   return cityOfRow(await changeCandidate(trx, id, changes));
+}
+
+async function requireNewCity(trx, { id, name, country }) {
+  // Locked, or two curators could add one city at the same moment.
+  await trx
+    .updateTable("installation")
+    .set((column) => ({ lastVenueNumber: column.ref("lastVenueNumber") }))
+    .execute();
+  const cities = await readCityRows(trx);
+  if (cities.some((city) => city.id !== id && city.country === country && isCalled(city, name))) {
+    throw new Refusal("city_exists");
+  }
 }
 
 export async function removeCandidate(trx, id) {

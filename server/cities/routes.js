@@ -42,7 +42,9 @@ export function cityRoutes(app, { clock, demo, directory, write }) {
     "/curator/cities/:id",
     forCurators("Edit a candidate city", {
       params: byId,
-      body: candidateInput.partial(),
+      body: candidateInput
+        .extend({ was: candidateInput.extend({ country: z.string() }).partial() })
+        .partial(),
       response: answer({ city }),
     }),
     async (request) => ({

@@ -1,5 +1,6 @@
 import { FEEDBACK_PER_DAY } from "#domain/limits.js";
 import { randomId } from "../db/ids.js";
+import { requireUnchanged } from "../db/unchanged.js";
 import { readPage, withIsoCreatedAt } from "../http/paging.js";
 import { requireRoomToday } from "../limits/dailyLimit.js";
 import { Refusal, notFound } from "../refusal.js";
@@ -18,16 +19,24 @@ export async function storeFeedback(trx, userId, { category, text, venueId = nul
   return readOne(trx, id);
 }
 
-/** A page of one user's feedback or, with no `userId`, of everyone's. */
+/** A page of one user's feedback or, with no `userId`, of everyone's with the open first. */
 export async function readFeedbackPage(db, { userId, cursor }) {
-  const query = userId ? selectFeedback(db).where("userId", "=", userId) : selectFeedback(db);
-  const { items, nextCursor } = await readPage(query, "feedback", cursor);
+  const all = selectFeedback(db);
+  const queries = userId
+    ? [all.where("userId", "=", userId)]
+    : ["=", "!="].map((is) => all.where("feedback.status", is, "open"));
+  const { items, nextCursor } = await readPage(queries, "feedback", cursor);
   return { feedback: items, nextCursor };
 }
 
-export async function setFeedbackStatus(db, id, status) {
-  await db.updateTable("feedback").set({ status }).where("id", "=", id).execute();
-  return readOne(db, id);
+export async function setFeedbackStatus(trx, id, { was, status }) {
+  const update = trx.updateTable("feedback").where("id", "=", id).returning("status");
+  const locked = await update
+    .set((column) => ({ status: column.ref("status") }))
+    .executeTakeFirstOrThrow(notFound);
+  requireUnchanged(locked, { status }, was);
+  await update.set({ status }).execute();
+  return readOne(trx, id);
 }
 
 export async function deleteOpenFeedback(db, userId, id) {
@@ -52,5 +61,9 @@ function selectFeedback(db) {
     .selectFrom("feedback")
     .leftJoin("venues", "venues.id", "feedback.venueId")
     .selectAll("feedback")
-    .select("venues.name as venueName");
+    .select([
+      "venues.name as venueName",
+      "venues.address as venueAddress",
+      "venues.cityId as venueCityId",
+    ]);
 }

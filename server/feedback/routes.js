@@ -10,6 +10,7 @@ import {
   storeFeedback,
 } from "./queries.js";
 
+const newStatus = feedback.pick({ status: true });
 const paged = {
   querystring: pageQuery,
   response: answer({ feedback: z.array(feedback), nextCursor }),
@@ -49,12 +50,12 @@ export function feedbackRoutes(app, { db, clock, write }) {
     "/curator/feedback/:id",
     forCurators("Change a feedback's status", {
       params: byId,
-      body: feedback.pick({ status: true }),
+      body: newStatus.extend({ was: newStatus.optional() }),
       response: answer({ feedback }),
     }),
     async (request) => ({
       feedback: await write(request, (trx) =>
-        setFeedbackStatus(trx, request.params.id, request.body.status),
+        setFeedbackStatus(trx, request.params.id, request.body),
       ),
     }),
   );

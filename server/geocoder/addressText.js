@@ -1,7 +1,8 @@
+import { namesOfCity } from "#domain/cityNames.js";
 import { foldText } from "#domain/text.js";
 import { DIGITS, SUFFIX } from "./houseNumber.js";
 import { isCyrillic, parseStreetName } from "./streetName.js";
-import { OTHER_CITY_NAMES } from "./vocabulary.js";
+import { CITY_QUALIFIERS } from "./vocabulary.js";
 
 // Five digits in front are a house number in Los Angeles, unless they start with 0 as Kyiv's do.
 const POSTCODE = /(?:(?<=[ ,])\d{5}|^0\d{4})(?=(?:-\d{4})?(?:[ ,.]|$))/;
@@ -20,7 +21,7 @@ const LAYOUTS = [
 ].map((layout) => new RegExp(`^${layout}$`, "u"));
 
 /**
- * A typed address as its postcode and every `{ number, street }` that it could mean.
+ * A typed address as its postcode, whether it names another town, and its `{ number, street }` readings.
  * Only the city's streets can tell whether "Avenue 54" or "Quai de Paris" ends with its name.
  */
 export function parseAddress(text, city) {
@@ -35,11 +36,17 @@ export function parseAddress(text, city) {
     parts.find((part) => parseStreetName(part).type) ??
     parts.find((part) => /\d/.test(part)) ??
     parts[0];
-  const cityNames = [foldText(city.name), ...(OTHER_CITY_NAMES.get(city.id) ?? [])];
+  const cityNames = namesOfCity(city).map(foldText);
   const readings = [line, ...withoutCity(line, cityNames)]
     .flatMap((version) => LAYOUTS.map((layout) => version.match(layout)?.groups))
     .filter((reading) => reading && !cityNames.includes(reading.street));
-  return { postcode: plain.match(POSTCODE)?.[0], readings };
+  const namesOtherPlace = parts.some((part) => part !== line && isOtherPlace(part, cityNames));
+  return { postcode: plain.match(POSTCODE)?.[0], namesOtherPlace, readings };
+}
+
+function isOtherPlace(part, cityNames) {
+  const rest = cityNames.reduce((text, name) => text.replace(name, ""), part);
+  return rest.split(/[ .]/).some((word) => /^\p{L}/u.test(word) && !CITY_QUALIFIERS.has(word));
 }
 
 /** An address as its country writes it. Any part but the street may be missing. */

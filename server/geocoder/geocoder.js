@@ -19,13 +19,14 @@ export function createGeocoder(db) {
     return { addressesLoaded: true, candidates };
   }
 
-  async function search(book, { postcode, readings }) {
+  async function search(book, { readings, ...place }) {
     const index = await indexOf(book);
     for (const find of [index.find, index.findMisspelt]) {
       for (const { number, street } of readings) {
         const streets = find(street).slice(0, MAX_STREETS);
         if (streets.length === 0) continue;
-        return chooseCandidates(await readPoints(db, book, streets), { number, postcode });
+        const typed = { ...place, number, isMisspelt: find === index.findMisspelt };
+        return chooseCandidates(await readPoints(db, book, streets), typed);
       }
     }
     return [];

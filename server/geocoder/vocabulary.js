@@ -86,8 +86,9 @@ export const QUALIFIERS = new Set(
   spellingsOf("велика великий мала малий нова новий стара старий верхня верхній нижня нижній"),
 );
 
-/** What a city is called besides its `name`. */
-export const OTHER_CITY_NAMES = new Map([
-  ["kyiv", spellingsOf("київ киев kiev")],
-  ["san-francisco", ["sf"]],
-]);
+/** Words beside a city's name that make no other town of it. */
+export const CITY_QUALIFIERS = new Set(
+  spellingsOf(
+    "м місто г ca calif california us usa united states france ukraine україна cedex arr arrondissement",
+  ),
+);

@@ -72,6 +72,8 @@ export const feedback = z.object({
   text: z.string(),
   venueId: id.nullable(),
   venueName: z.string().nullable(),
+  venueAddress: z.string().nullable(),
+  venueCityId: id.nullable(),
   status: z.enum(FEEDBACK_STATUSES),
   createdAt: instant,
 });

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { insertAll } from "../db/batches.js";
 import { assertRefused, tally, times } from "./support/answers.js";
 import { IDEA, setScene } from "./support/routes.js";
 import { startServer } from "./support/server.js";
@@ -44,4 +45,29 @@ test("the inbox is paged newest first, and a page holds while more arrives", asy
   assert.equal(first.feedback.length, 50);
   const second = await page(`?cursor=${first.nextCursor}`);
   assert.deepEqual(second, { feedback: [oldest], nextCursor: null });
+});
+
+test("the inbox has the open items first, across pages, and no status is replaced unseen", async (t) => {
+  const server = await startServer(t);
+  const cleo = await server.signUp("cleo", "curator");
+  const rows = Array.from({ length: 120 }, (_, at) => ({
+    ...{ ...IDEA, id: `f${at}`, userId: cleo.id, createdAt: at },
+    status: at % 2 ? "closed" : "open",
+  })).reverse();
+  await insertAll(server.db, "feedback", rows);
+
+  const ids = [];
+  for (let query = ""; query !== null;) {
+    const { body } = await server.call("GET", `/curator/feedback${query}`, cleo);
+    ids.push(...body.feedback.map(({ id }) => id));
+    query = body.nextCursor && `?cursor=${body.nextCursor}`;
+  }
+  const idsOf = (status) => rows.filter((row) => row.status === status).map(({ id }) => id);
+  assert.deepEqual(ids, [...idsOf("open"), ...idsOf("closed")]);
+
+  const stale = { ...cleo, body: { status: "seen", was: { status: "open" } } };
+  assert.equal(
+    (await server.call("PATCH", "/curator/feedback/f1", stale)).body.code,
+    "edited_meanwhile",
+  );
 });

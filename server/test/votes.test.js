@@ -81,3 +81,47 @@ test("three proposals a day, even when sent together", async (t) => {
     ["Одеса", "Porto", "Porto", "Porto"],
   );
 });
+
+test("a city is a candidate once, under a real country and an id that can be typed", async (t) => {
+  const server = await startServer(t);
+  const cleo = await server.signUp("cleo", "curator");
+  async function add(name, country) {
+    const { body } = await server.call("POST", "/curator/cities", {
+      ...cleo,
+      body: { name, country },
+    });
+    return body.code ?? body.city.id;
+  }
+
+  assert.deepEqual((await Promise.all([add("Одеса", "UA"), add("Odesa", "ua")])).sort(), [
+    "city_exists",
+    "odesa",
+  ]);
+  for (const twin of [
+    ["BERLÍN", "DE"],
+    ["paris", "FR"],
+    ["Kiev", "UA"],
+    ["New-York", "US"],
+  ]) {
+    assert.equal(await add(...twin), "city_exists");
+  }
+  assert.deepEqual(
+    [await add("Łódź", "PL"), await add("Atlantis", "XX")],
+    ["lodz", "invalid_input"],
+  );
+  const renamed = await server.call("PATCH", "/curator/cities/lyon", {
+    ...cleo,
+    body: { name: "Paris" },
+  });
+  assert.deepEqual([renamed.status, renamed.body.code], [409, "city_exists"]);
+});
+
+test("proposing a live city is refused, and uses up nothing", async (t) => {
+  const server = await startServer(t);
+  const ana = await server.signUp("ana");
+  for (const text of ["PARIS", "Київ", "Paris, France"]) {
+    const { body } = await server.call("POST", "/proposals", { ...ana, body: { text } });
+    assert.equal(body.code, "city_not_candidate");
+  }
+  assert.deepEqual(await rowsOf(server.db, "proposals"), []);
+});

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { geocodeInput, instant, point, venueInput } from "#domain/inputs.js";
+import { DIFFERENCES } from "../geocoder/candidates.js";
 import { createGeocoder } from "../geocoder/geocoder.js";
 import { forCurators } from "../http/access.js";
 import { sendDocument } from "../http/document.js";
@@ -14,7 +15,7 @@ const venueChanges = venueInput
 
 const geocoded = answer({
   addressesLoaded: z.boolean(),
-  candidates: z.array(point.extend({ address: z.string() })),
+  candidates: z.array(point.extend({ address: z.string(), differs: z.array(z.enum(DIFFERENCES)) })),
 });
 
 export function venueRoutes(app, { db, clock, directory, write }) {

@@ -1,7 +1,9 @@
 import { PROPOSALS_PER_DAY } from "#domain/limits.js";
-import { changeCandidate } from "../cities/queries.js";
+import { isCalled } from "../cities/names.js";
+import { changeCandidate, readCityRows } from "../cities/queries.js";
 import { randomId } from "../db/ids.js";
 import { requireRoomToday } from "../limits/dailyLimit.js";
+import { Refusal } from "../refusal.js";
 
 const DAILY_LIMIT = { table: "proposals", limit: PROPOSALS_PER_DAY, code: "daily_proposal_limit" };
 
@@ -33,11 +35,17 @@ export async function moveVote(trx, userId, cityId, now) {
 }
 
 export async function storeProposal(trx, userId, text, now) {
+  const live = (await readCityRows(trx)).find(
+    (city) => city.status === "live" && isCalled(city, text),
+  );
+  if (live) throw new Refusal("city_not_candidate", { message: `${live.name} is already live` });
   await requireRoomToday(trx, DAILY_LIMIT, userId, now);
   const proposal = { id: randomId(), userId, text, createdAt: now };
   await trx.insertInto("proposals").values(proposal).execute();
   return proposal;
 }
+
+export const selectProposals = (db) => db.selectFrom("proposals").selectAll();
 
 function addVotes(trx, cityId, count) {
   return trx

@@ -3,7 +3,7 @@ import { proposalInput } from "#domain/inputs.js";
 import { forCurators, forMembers } from "../http/access.js";
 import { nextCursor, pageQuery, readPage, withIsoCreatedAt } from "../http/paging.js";
 import { answer, inCity, nothing, proposal } from "../http/records.js";
-import { moveVote, storeProposal } from "./queries.js";
+import { moveVote, selectProposals, storeProposal } from "./queries.js";
 
 export function voteRoutes(app, { db, clock, directory, write }) {
   async function vote(request, cityId, reply) {
@@ -42,11 +42,7 @@ export function voteRoutes(app, { db, clock, directory, write }) {
       response: answer({ proposals: z.array(proposal), nextCursor }),
     }),
     async ({ query }) => {
-      const { items, ...page } = await readPage(
-        db.selectFrom("proposals").selectAll(),
-        "proposals",
-        query.cursor,
-      );
+      const { items, ...page } = await readPage([selectProposals(db)], "proposals", query.cursor);
       return { proposals: items, ...page };
     },
   );

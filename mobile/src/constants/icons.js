@@ -10,6 +10,8 @@ export { default as CircleAlertIcon } from "lucide-react-native/icons/circle-ale
 export { default as CircleCheckIcon } from "lucide-react-native/icons/circle-check";
 export { default as ClockIcon } from "lucide-react-native/icons/clock";
 export { default as CloudOffIcon } from "lucide-react-native/icons/cloud-off";
+export { default as EyeIcon } from "lucide-react-native/icons/eye";
+export { default as EyeOffIcon } from "lucide-react-native/icons/eye-off";
 export { default as HeartIcon } from "lucide-react-native/icons/heart";
 export { default as InboxIcon } from "lucide-react-native/icons/inbox";
 export { default as InfoIcon } from "lucide-react-native/icons/info";

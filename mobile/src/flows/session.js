@@ -1,9 +1,12 @@
+import { LOCALES } from "@nightlife/domain/inputs.js";
+import i18n from "../lib/i18n";
 import { forgiving } from "../lib/failure";
 import { queryClient, revalidate } from "../lib/queryClient";
 import { tokenVault } from "../lib/tokenVault";
 import { ACCOUNT_DATA, profileQuery } from "../queries/account";
 import { storeAccount } from "../queries/persistence";
 import { accountService } from "../services/accountService";
+import { preferLanguage, usePreferencesStore } from "../stores/preferencesStore";
 import { dropToken, holdToken, sessionToken } from "../stores/sessionStore";
 
 const TOKEN = "session-token";
@@ -16,6 +19,14 @@ export async function beginSession({ token, user }) {
   queryClient.setQueryData(profileQuery.queryKey, { user, voteCityId: null });
   revalidate(profileQuery);
   holdToken(token);
+  adoptLanguage(user.locale);
+}
+
+// English is also what an account has that never named a language, so it overrules no device.
+function adoptLanguage(locale) {
+  const isChosen = usePreferencesStore.getState().language !== null;
+  if (!isChosen && locale !== "en" && locale !== i18n.language && LOCALES.includes(locale))
+    preferLanguage(locale);
 }
 
 export async function forgetSession(remarks) {

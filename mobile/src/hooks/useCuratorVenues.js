@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useDeferredValue, useMemo } from "react";
-import { createVenueSearch } from "@nightlife/domain/search.js";
+import { createVenueSearch, plainWords } from "@nightlife/domain/search.js";
 import { accountKey } from "../queries/account";
 import { curatorService } from "../services/curatorService";
 import { useIsSignedIn } from "../stores/sessionStore";
@@ -10,13 +10,19 @@ export const curatorVenuesQuery = (cityId) => ({
   queryFn: async () => (await curatorService.venues(cityId)).venues,
 });
 
+const byName = (venues) =>
+  venues
+    .map((venue) => [plainWords(venue.name), venue])
+    .sort(([a], [b]) => (a > b) - (a < b))
+    .map(([, venue]) => venue);
+
 /** A city's venues that match a search, archived ones included, as CardList's props. */
 export function useCuratorVenues(cityId, query) {
   const { data, failureReason } = useQuery({
     ...curatorVenuesQuery(cityId),
     enabled: useIsSignedIn() && Boolean(cityId),
   });
-  const search = useMemo(() => data && createVenueSearch(data), [data]);
+  const search = useMemo(() => data && createVenueSearch(byName(data)), [data]);
   // Deferred, so that typing never waits for the list.
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => search?.(deferredQuery), [search, deferredQuery]);

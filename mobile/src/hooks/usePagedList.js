@@ -10,8 +10,10 @@ export function usePagedList(queryKey, fetchPage, field) {
     getNextPageParam: (page) => page.nextCursor,
     enabled: useIsSignedIn(),
   });
+  // An item whose status changed since the last page can come again on the next.
+  const items = data?.pages.flatMap((page) => page[field]);
   return {
-    data: data?.pages.flatMap((page) => page[field]),
+    data: items && [...new Map(items.map((item) => [item.id, item])).values()],
     error: failureReason,
     onEndReached: () => hasNextPage && !isFetching && fetchNextPage(),
   };

@@ -1,69 +1,32 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { isInCity } from "@nightlife/domain/geo.js";
-import { venueInput } from "@nightlife/domain/inputs.js";
+import { changedFields } from "@nightlife/domain/venueMerge.js";
+import { queryClient } from "../lib/queryClient";
 import { curatorService } from "../services/curatorService";
 import { notify } from "../utils/notify";
 import { curatorVenuesQuery } from "./useCuratorVenues";
-import { useKeptForm } from "./useKeptDraft";
+import { useVenueForm } from "./useVenueForm";
 
-const BLANK = {
-  name: "",
-  kind: null,
-  musicStyles: [],
-  dressCode: "none",
-  clientele: [],
-  address: "",
-  lat: null,
-  lon: null,
-  openingHours: [],
-};
-const FIELDS = Object.keys(BLANK);
-
-const valuesOf = (venue) => Object.fromEntries(FIELDS.map((field) => [field, venue[field]]));
-
-const changesTo = (venue, values) =>
-  Object.fromEntries(
-    FIELDS.filter((field) => JSON.stringify(values[field]) !== JSON.stringify(venue[field])).map(
-      (field) => [field, values[field]],
-    ),
-  );
-
-/** The venue form and its writes. `venue` is the version last seen, or undefined for a new one. */
+/** The venue form and its writes. */
 export function useVenueEditor(city, opened) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const listQuery = curatorVenuesQuery(city.id);
-  const [venue, setVenue] = useState(opened);
+  const { form, venue, conflicts, rebase, settle } = useVenueForm(city, opened);
   const [finished, setFinished] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(
-      venueInput.omit({ cityId: true }).refine((point) => isInCity(point, city), { path: ["lat"] }),
-    ),
-    defaultValues: valuesOf(opened ?? BLANK),
-  });
   const { isDirty } = form.formState;
-  useKeptForm(form);
-
-  function keepTypingOver(latest) {
-    const typed = changesTo(venue, form.getValues());
-    setVenue(latest);
-    form.reset(valuesOf(latest));
-    for (const [field, value] of Object.entries(typed))
-      form.setValue(field, value, { shouldDirty: true });
-  }
 
   async function edit(changes) {
     try {
       return await curatorService.editVenue(venue, changes);
     } catch (failure) {
-      if (failure.code === "edited_meanwhile") {
-        const venues = await queryClient.fetchQuery({ ...listQuery, retry: false });
-        keepTypingOver(venues.find(({ id }) => id === venue.id));
-      }
+      if (failure.code !== "edited_meanwhile") throw failure;
+      const venues = await queryClient.fetchQuery({ ...listQuery, retry: false });
+      const latest = venues.find(({ id }) => id === venue.id);
+      const left = Object.keys(rebase(latest));
+      // The edit in between may be this very one, whose answer was lost.
+      if (changes.status ? latest.status === changes.status : left.length === 0)
+        return { venue: latest };
       throw failure;
     }
   }
@@ -82,21 +45,20 @@ export function useVenueEditor(city, opened) {
     onSuccess: ({ venue: stored }, { status }) => {
       showInList(stored);
       notify.success(t(`curator.venue.done.${status ?? "saved"}`));
-      if (status && isDirty) keepTypingOver(stored);
+      if (status && isDirty) rebase(stored);
       else setFinished(true);
     },
   });
 
   function save(values) {
-    const fields = venue ? changesTo(venue, values) : values;
+    if (conflicts.length > 0) return;
+    const fields = venue ? changedFields(venue, values) : values;
     if (Object.keys(fields).length > 0) write.mutate(fields);
     else setFinished(true);
   }
 
   return {
-    form,
-    venue,
-    finished,
+    ...{ form, venue, conflicts, settle, finished },
     unsaved: isDirty && !finished,
     busy: write.isPending,
     failure: write.error,

@@ -10,7 +10,7 @@ const oneVenue = z.object({ venue: venueShape });
 const oneCity = z.object({ city: z.object({ id: z.string() }) });
 const matches = z.object({
   addressesLoaded: z.boolean(),
-  candidates: z.array(point.extend({ address: z.string() }).loose()),
+  candidates: z.array(point.extend({ address: z.string(), differs: z.array(z.string()) })),
 });
 
 export const curatorService = {
@@ -22,9 +22,9 @@ export const curatorService = {
     call("POST", "/curator/geocode", { data: { cityId, address }, answer: matches, stores: false }),
   feedbackPage: (cursor) =>
     call("GET", "/curator/feedback", { params: { cursor }, answer: pageOfMessages("feedback") }),
-  setFeedbackStatus: (id, status) =>
+  setFeedbackStatus: ({ id, status, was }) =>
     call("PATCH", `/curator/feedback/${id}`, {
-      data: { status },
+      data: { status, was: { status: was } },
       answer: z.object({ feedback: messageShape }),
     }),
   proposalPage: (cursor) =>

@@ -1,9 +1,9 @@
 import { getLocales } from "expo-localization";
+import { cityNameIn } from "@nightlife/domain/cityNames.js";
 import { metresBetween } from "@nightlife/domain/geo.js";
-import { formatClock, formatDate } from "@nightlife/domain/time.js";
+import { MINUTE_MS, toIso, wallTime } from "@nightlife/domain/time.js";
 import i18n from "../lib/i18n";
-import { liveCityById, serverNow } from "../queries/catalogue";
-import { shownCityId } from "../stores/cityStore";
+import { serverNow } from "../queries/catalogue";
 
 const METRES_PER_MILE = 1609.344;
 const FEET_PER_MILE = 5280;
@@ -11,8 +11,7 @@ const usesMiles = getLocales()[0]?.measurementSystem === "us";
 
 export const joined = (...parts) => parts.filter(Boolean).join(" · ");
 
-export const cityName = (city) =>
-  i18n.exists(`cityNames.${city.id}`) ? i18n.t(`cityNames.${city.id}`) : city.name;
+export const cityName = (city) => cityNameIn(i18n.language, city);
 
 /** Null without a position, since distances are then hidden. */
 export const distanceText = (position, venue) =>
@@ -28,12 +27,16 @@ export function lengthText(metres) {
   return i18n.t(`units.${unit}`, { value });
 }
 
-export const shownZone = () => liveCityById(shownCityId())?.timezone ?? "UTC";
+const onDeviceClock = (instant) => instant - new Date(instant).getTimezoneOffset() * MINUTE_MS;
 
-/** A time in a city, with its date unless that is today. */
+/** A time in a city's zone or, without one, on the device, with its date unless that is today. */
 export function momentText(instant, zone) {
-  const [date, time] = [formatDate(instant, zone), formatClock(instant, zone)];
-  if (date === formatDate(serverNow(), zone)) return time;
+  const partsOf = (at) =>
+    toIso(zone ? wallTime(at, zone) : onDeviceClock(at))
+      .slice(0, 16)
+      .split("T");
+  const [date, time] = partsOf(instant);
+  if (date === partsOf(serverNow())[0]) return time;
   const [, month, day] = date.split("-").map(Number);
   return i18n.t("units.dateAndTime", { day, month: i18n.t(`months.${month}`), time });
 }

@@ -1,4 +1,5 @@
 import OpeningHours from "opening_hours";
+import { readClock } from "#domain/clockEntry.js";
 import { venueInput } from "#domain/inputs.js";
 import { DAY_MS } from "#domain/time.js";
 import { parseJsonCell } from "../tags.js";
@@ -15,7 +16,7 @@ const RULE = new RegExp(
   `(?<joiner>^|; |, | )(?:(?<days>${DAYS}(?:,${DAYS})*) )?(?<spans>${SPAN}(?:(?:, ?| )${SPAN})*|off)`,
   "gy",
 );
-const HALF_DAY_TIME = /\b(1[0-2]|0?[1-9])(?:[:.](\d\d))? ?([ap])\.?m\b\.?/gi;
+const HALF_DAY_TIME = /\b(?:1[0-2]|0?[1-9])(?:[:.]\d\d)? ?[ap]\.?m\b\.?/gi;
 const BREAK = new RegExp(
   String.raw`(?:^|[;,]) ?((?:(?:${MONTHS.join("|")})[-\d, ]{0,20}){1,24}):? (?:off|closed)`,
   "gi",
@@ -53,7 +54,7 @@ const isShortBreak = (dates) =>
 function standardise(text) {
   // School holidays are a season, and the library would print that it lacks their dates.
   if (!hasPlainTimes(text) || /\bSH\b/i.test(text)) return "";
-  return readWithLibrary(text.replace(HALF_DAY_TIME, toFullDay))?.prettifyValue() ?? "";
+  return readWithLibrary(text.replace(HALF_DAY_TIME, readClock))?.prettifyValue() ?? "";
 }
 
 function readWithLibrary(text) {
@@ -69,9 +70,6 @@ function hasPlainTimes(text) {
   const rest = text.replace(HALF_DAY_TIME, "");
   return !/\d/.test(rest.replace(rest === text ? /\d+[:.] ?\d\d/g : /24:00|12:00/g, ""));
 }
-
-const toFullDay = (_, hour, minutes = "00", half) =>
-  `${(hour % 12) + (/p/i.test(half) ? 12 : 0)}:${minutes}`;
 
 function rulesOf(text) {
   const matches = [...text.matchAll(RULE)];

@@ -155,3 +155,20 @@ test("any text gets an answer, and case, spacing and the city's name never chang
   );
   await fc.assert(property, { seed: 7, numRuns: 150 });
 });
+
+test("says how a candidate differs from what was typed", async (t) => {
+  const bench = await benchWithStreets(t);
+  for (const [typed, differs, cityId] of [
+    ["12 bd St-Germain, 75005 Paris 5e, France", []],
+    ["600 W 7th St #2, Los Angeles, CA", [], "los-angeles"],
+    ["м. Київ, вул. Хрещатик, 22", [], "kyiv"],
+    ["220 bd St-Germain", ["number"]],
+    ["rue Moret", ["number"]],
+    ["9 rue Oberkamf", ["street"]],
+    ["55 rue Réaumur, 75003", ["postcode"]],
+    ["55 rue Réaumur, Montreuil", ["town"]],
+    ["Бровари, вул. Хрещатик, 22", ["town"], "kyiv"],
+  ]) {
+    assert.deepEqual((await bench.geocode(typed, cityId)).candidates[0].differs, differs, typed);
+  }
+});

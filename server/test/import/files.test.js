@@ -104,7 +104,12 @@ test("a file as people save it gives the same as a clean one", async (t) => {
   await bench.importAddresses(CSV);
   const clean = await contentsOf(bench);
   assert.equal(clean.venues[0].name, "Cœur à 2€");
-  assert.deepEqual(clean.points[0], { address: "12 Rue Réaumur, 75002", lat: 48.85, lon: 2.35 });
+  assert.deepEqual(clean.points[0], {
+    address: "12 Rue Réaumur, 75002",
+    lat: 48.85,
+    lon: 2.35,
+    differs: [],
+  });
   for (const [name, [content, options]] of Object.entries(SAME_AS_CLEAN)) {
     await t.test(name, async () => {
       const { unchanged, skipped } = await bench.importVenues(content, options);

@@ -50,7 +50,7 @@ export function routeTable({ goer, venue, feedback, candidateId = "lyon" }) {
     ["PATCH /curator/feedback/{id}", "curator", { id: feedback.id, body: { status: "open" } }],
     ["DELETE /feedback/{id}", "owner", { id: feedback.id }],
     ["GET /curator/proposals", "curator", { query: { cursor: "1.a" } }],
-    ["POST /curator/cities", "curator", { body: { name: "Porto", country: "PT" } }],
+    ["POST /curator/cities", "curator", { body: { name: `Porto ${goer.email}`, country: "PT" } }],
     ["PATCH /curator/cities/{id}", "curator", { id: candidateId, body: { name: "Lyons" } }],
     ["DELETE /curator/cities/{id}", "curator", { id: candidateId }],
     ["POST /auth/logout", "member"],

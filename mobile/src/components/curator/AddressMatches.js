@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckIcon, InfoIcon, MapPinIcon } from "../../constants/icons";
 import { TONES } from "../../constants/theme";
+import { joined } from "../../utils/wording";
 import Callout from "../ui/Callout";
 import ListRow from "../ui/ListRow";
 import Typography from "../ui/Typography";
@@ -32,7 +33,13 @@ export default function AddressMatches({ addressesLoaded, candidates, point, onC
             title={match.address}
             detail={t(pinned ? "curator.place.pinIsHere" : "curator.place.movePinHere")}
             onPress={() => onChoose(match)}
-          />
+          >
+            {match.differs.length > 0 && (
+              <Typography variant="strong" color={TONES.caution.text}>
+                {joined(...match.differs.map((way) => t(`curator.place.differs.${way}`)))}
+              </Typography>
+            )}
+          </ListRow>
         );
       })}
     </View>

@@ -1,7 +1,8 @@
-import { useFieldArray } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MAX_PERIODS } from "@nightlife/domain/inputs.js";
+import { MONDAY_FIRST } from "@nightlife/domain/listedHours.js";
 import { PlusIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
 import Card from "../ui/Card";
@@ -10,29 +11,30 @@ import RoundButton from "../ui/RoundButton";
 import Typography from "../ui/Typography";
 import PeriodFields from "./PeriodFields";
 
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
 const FIRST_PERIOD = { open: "18:00", close: "02:00" };
 
-export default function HoursFields({ form }) {
+export default function HoursFields({ control }) {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: "openingHours" });
-  const withoutPeriods = t(fields.length > 0 ? "curator.hours.closed" : "curator.hours.unknown");
+  // One value, so that what is shown cannot part from what is saved.
+  const { field, formState } = useController({ control, name: "openingHours" });
+  const { value: week, onChange } = field;
+  const withoutPeriods = t(week.length > 0 ? "curator.hours.closed" : "curator.hours.unknown");
 
   // Most venues keep the same hours all week, so a new period starts as a copy of the last.
   function add(weekday) {
-    const { open, close } = form.getValues("openingHours").at(-1) ?? FIRST_PERIOD;
-    append({ weekday, open, close }, { shouldFocus: false });
+    onChange([...week, { ...(week.at(-1) ?? FIRST_PERIOD), weekday }]);
   }
+
+  const replace = (period, ...others) =>
+    onChange(week.flatMap((one) => (one === period ? others : one)));
 
   return (
     <Card>
       <Typography variant="label">{t("curator.hours.title")}</Typography>
       <Typography variant="caption">{t("curator.hours.hint")}</Typography>
-      {WEEK.map((weekday) => {
+      {MONDAY_FIRST.map((weekday) => {
         const day = t(`weekdays.${weekday}`);
-        const periods = fields
-          .map((period, index) => ({ ...period, index }))
-          .filter((period) => period.weekday === weekday);
+        const periods = week.filter((period) => period.weekday === weekday);
         return (
           <View key={weekday} role="group" aria-label={day} style={styles.day}>
             <ListRow
@@ -42,18 +44,19 @@ export default function HoursFields({ form }) {
                 <RoundButton
                   icon={PlusIcon}
                   label={t("curator.hours.add", { day })}
-                  disabled={fields.length >= MAX_PERIODS}
+                  disabled={week.length >= MAX_PERIODS}
                   onPress={() => add(weekday)}
                 />
               }
             />
-            {periods.map(({ id, index }) => (
+            {periods.map((period, index) => (
               <PeriodFields
-                key={id}
-                control={form.control}
-                name={`openingHours.${index}`}
+                key={index}
+                period={period}
                 day={day}
-                onRemove={() => remove(index)}
+                showsErrors={formState.isSubmitted}
+                onChange={(changed) => replace(period, changed)}
+                onRemove={() => replace(period)}
               />
             ))}
           </View>

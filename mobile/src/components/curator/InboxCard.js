@@ -1,12 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { FEEDBACK_STATUSES } from "@nightlife/domain/inputs.js";
-import { queryClient } from "../../lib/queryClient";
+import { queryClient, refresh } from "../../lib/queryClient";
 import { accountKey } from "../../queries/account";
 import { curatorService } from "../../services/curatorService";
 import { notify } from "../../utils/notify";
 import FeedbackCard from "../feedback/FeedbackCard";
 import ChoiceChips from "../ui/ChoiceChips";
+import FeedbackVenueLink from "./FeedbackVenueLink";
 
 function showChanged(changed) {
   const replace = (page) => ({
@@ -22,10 +23,13 @@ function showChanged(changed) {
 export default function InboxCard({ feedback }) {
   const { t } = useTranslation();
   const change = useMutation({
-    mutationFn: ({ id, status }) => curatorService.setFeedbackStatus(id, status),
+    mutationFn: curatorService.setFeedbackStatus,
     // In turn, so that the last of several quick taps is the one stored.
     scope: { id: "feedbackStatus" },
-    onError: notify.failure,
+    onError(failure) {
+      notify.failure(failure);
+      refresh({ queryKey: accountKey("feedback") });
+    },
     onSuccess: ({ feedback: changed }) => showChanged(changed),
   });
   // The list reuses this card for other feedback, so a pending change is matched by id.
@@ -33,6 +37,7 @@ export default function InboxCard({ feedback }) {
     change.isPending && change.variables.id === feedback.id ? change.variables : feedback;
   return (
     <FeedbackCard feedback={feedback}>
+      <FeedbackVenueLink key={feedback.id} feedback={feedback} />
       <ChoiceChips
         label={t("curator.inbox.status")}
         options={FEEDBACK_STATUSES.map((value) => ({
@@ -40,7 +45,7 @@ export default function InboxCard({ feedback }) {
           label: t(`feedback.statuses.${value}`),
         }))}
         value={status}
-        onChange={(chosen) => change.mutate({ id: feedback.id, status: chosen })}
+        onChange={(chosen) => change.mutate({ id: feedback.id, status: chosen, was: status })}
       />
     </FeedbackCard>
   );

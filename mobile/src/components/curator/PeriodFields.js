@@ -1,36 +1,41 @@
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { readClock } from "@nightlife/domain/clockEntry.js";
+import { clock } from "@nightlife/domain/inputs.js";
 import { TrashIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
-import { finishedClock, typedClock } from "../../utils/clockEntry";
 import RoundButton from "../ui/RoundButton";
 import TextField from "../ui/TextField";
 
 const ENDS = ["open", "close"];
 
-export default function PeriodFields({ control, name, day, onRemove }) {
+/** A time is read when its field is left, since any editing passes through texts that are none. */
+export default function PeriodFields({ period, day, showsErrors, onChange, onRemove }) {
   const { t } = useTranslation();
+
+  function propsOf(end) {
+    const { openEnd, ...listed } = period;
+    const isOpenEnd = end === "close" && openEnd;
+    const read = readClock(period[end]);
+    return {
+      value: isOpenEnd ? "" : period[end],
+      placeholder: isOpenEnd ? t("curator.hours.openEnd") : undefined,
+      error: showsErrors && !clock.safeParse(read).success ? t("curator.hours.error") : undefined,
+      onChangeText: (text) => onChange({ ...(isOpenEnd ? listed : period), [end]: text }),
+      onBlur: () => read !== period[end] && onChange({ ...period, [end]: read }),
+    };
+  }
+
   return (
     <View style={styles.period}>
       {ENDS.map((end) => (
-        <Controller
+        <TextField
           key={end}
-          control={control}
-          name={`${name}.${end}`}
-          render={({ field, fieldState }) => (
-            <TextField
-              style={styles.time}
-              ref={field.ref}
-              label={t(`curator.hours.${end}`)}
-              error={fieldState.invalid ? t("curator.hours.error") : undefined}
-              value={field.value}
-              onChangeText={(text) => field.onChange(typedClock(text))}
-              onBlur={() => field.onChange(finishedClock(field.value))}
-              inputMode="numeric"
-              selectTextOnFocus
-            />
-          )}
+          style={styles.time}
+          label={t(`curator.hours.${end}`)}
+          inputMode="numeric"
+          selectTextOnFocus
+          {...propsOf(end)}
         />
       ))}
       <RoundButton

@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { FEEDBACK_CATEGORIES, feedbackInput } from "@nightlife/domain/inputs.js";
 import { refill, useKeptDraft } from "../../hooks/useKeptDraft";
+import { useVenueChoice } from "../../hooks/useVenueChoice";
 import { feedbackService } from "../../services/feedbackService";
 import { failureText } from "../../utils/failureText";
 import { notify } from "../../utils/notify";
@@ -19,30 +19,35 @@ import VenuePicker from "./VenuePicker";
 
 export default function FeedbackForm({ initialVenue = null, onSent }) {
   const { t } = useTranslation();
-  const [venue, setVenue] = useState(initialVenue);
+  const choice = useVenueChoice(initialVenue);
   const form = useForm({
     resolver: zodResolver(feedbackInput),
     defaultValues: { category: initialVenue ? "venue_wrong" : "idea", text: "" },
   });
   const { control, handleSubmit, reset, formState } = form;
   useKeptDraft(
-    () => ({ values: form.getValues(), venue }),
+    () => ({ values: form.getValues(), choice: choice.state }),
     (draft) => {
       refill(form, draft.values);
-      setVenue(draft.venue);
+      choice.restore(draft.choice);
     },
   );
   const { field: category } = useController({ control, name: "category" });
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (feedback) => feedbackService.send({ ...feedback, venueId: venue?.id }),
+    mutationFn: feedbackService.send,
     onSuccess() {
       reset();
-      setVenue(initialVenue);
+      choice.choose(initialVenue);
       Keyboard.dismiss();
       notify.success(t("feedback.sent"));
       onSent();
     },
   });
+  function send(feedback) {
+    const venue = choice.settle();
+    if (venue !== undefined) mutate({ ...feedback, venueId: venue?.id });
+  }
+
   const categories = FEEDBACK_CATEGORIES.map((value) => ({
     value,
     label: t(`feedback.categories.${value}`),
@@ -64,13 +69,9 @@ export default function FeedbackForm({ initialVenue = null, onSent }) {
         errorText={t("feedback.messageError")}
         multiline
       />
-      <VenuePicker venue={venue} onChange={setVenue} />
+      <VenuePicker choice={choice} />
       {error && <Callout text={failureText(error)} />}
-      <PillButton
-        label={t("feedback.submit")}
-        busy={isPending}
-        onPress={handleSubmit((feedback) => mutate(feedback))}
-      />
+      <PillButton label={t("feedback.submit")} busy={isPending} onPress={handleSubmit(send)} />
       <DiscardGuard when={Boolean(formState.dirtyFields.text)} />
     </Card>
   );

@@ -1,27 +1,21 @@
-import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { createVenueSearch } from "@nightlife/domain/search.js";
 import { MapPinIcon, XIcon } from "../../constants/icons";
 import { TONES } from "../../constants/theme";
-import { useShownNight } from "../../hooks/useNight";
 import ListRow from "../ui/ListRow";
 import RoundButton from "../ui/RoundButton";
 import TextField from "../ui/TextField";
 import Typography from "../ui/Typography";
 
-const MOST_MATCHES = 4;
-
-/** Picks one venue of the city on screen, or none. */
-export default function VenuePicker({ venue, onChange }) {
+/** Shows a `choice` from useVenueChoice. */
+export default function VenuePicker({ choice }) {
   const { t } = useTranslation();
-  const venues = useShownNight().table?.venues;
-  const [query, setQuery] = useState("");
-  const search = useMemo(() => venues && createVenueSearch(venues), [venues]);
+  const { state, canSearch, matches, type, choose } = choice;
+  const { venue, query, isAsked } = state;
 
   if (venue) {
     const unlink = (
-      <RoundButton icon={XIcon} label={t("feedback.unlink")} onPress={() => onChange(null)} />
+      <RoundButton icon={XIcon} label={t("feedback.unlink")} onPress={() => choose(null)} />
     );
     return (
       <View style={styles.picker}>
@@ -30,14 +24,7 @@ export default function VenuePicker({ venue, onChange }) {
       </View>
     );
   }
-  if (!search) return null;
-
-  function pick(match) {
-    setQuery("");
-    onChange(match);
-  }
-
-  const matches = query.trim() ? search(query).slice(0, MOST_MATCHES) : null;
+  if (!canSearch) return null;
   return (
     <View style={styles.picker}>
       <TextField
@@ -45,7 +32,8 @@ export default function VenuePicker({ venue, onChange }) {
         placeholder={t("search.field")}
         hint={matches?.length === 0 && t("feedback.noVenue")}
         value={query}
-        onChangeText={setQuery}
+        error={isAsked && t("feedback.pickVenue")}
+        onChangeText={type}
         autoCorrect={false}
         returnKeyType="search"
       />
@@ -56,7 +44,7 @@ export default function VenuePicker({ venue, onChange }) {
           colors={TONES.neutral}
           title={match.name}
           detail={match.address}
-          onPress={() => pick(match)}
+          onPress={() => choose(match)}
         />
       ))}
     </View>

@@ -1,16 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, View } from "react-native";
+import DoubleTapGuard from "../ui/DoubleTapGuard";
 
 /** Covered screens stay mounted, so they are made inert; the one in front sets the status bar. */
 export default function FocusLayout({ dark, children }) {
   const focused = useIsFocused();
   return (
-    <View style={styles.fill} inert={!focused}>
+    <DoubleTapGuard front={focused}>
       {focused && <StatusBar style={dark ? "light" : "dark"} />}
       {children}
-    </View>
+    </DoubleTapGuard>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -14,6 +14,7 @@ const toast = (icon, colors, { isVisible, text1, text2 }) =>
     </Card>
   );
 
+const BELOW_TITLE_BAR = 68;
 const KINDS = {
   success: (props) => toast(CircleCheckIcon, TONES.brand, props),
   error: (props) => toast(CircleAlertIcon, TONES.danger, props),
@@ -21,7 +22,7 @@ const KINDS = {
 
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
-  const toasts = <Toast config={KINDS} topOffset={top + 10} />;
+  const toasts = <Toast config={KINDS} topOffset={top + BELOW_TITLE_BAR} />;
   if (Platform.OS !== "ios") return toasts;
   // iOS presents modals above the app's own views. A modal overlay would hide the app from VoiceOver.
   return (

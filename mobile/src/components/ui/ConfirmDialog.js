@@ -5,6 +5,7 @@ import { CircleAlertIcon } from "../../constants/icons";
 import { COLORS, RADII, TONES } from "../../constants/theme";
 import Callout from "./Callout";
 import Card from "./Card";
+import DoubleTapGuard from "./DoubleTapGuard";
 import PillButton from "./PillButton";
 import Typography from "./Typography";
 
@@ -40,29 +41,31 @@ export default function ConfirmDialog({
       aria-label={title}
       onRequestClose={() => !busy && onCancel()}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-        <Card style={styles.card}>
-          <View style={styles.disc}>
-            <CircleAlertIcon size={26} color={TONES.danger.text} />
-          </View>
-          <Typography variant="name" role="heading" centred>
-            {title}
-          </Typography>
-          {detail ? (
-            <Typography color={COLORS.inkSoft} centred>
-              {detail}
+      <DoubleTapGuard>
+        <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+          <Card style={styles.card}>
+            <View style={styles.disc}>
+              <CircleAlertIcon size={26} color={TONES.danger.text} />
+            </View>
+            <Typography variant="name" role="heading" centred>
+              {title}
             </Typography>
-          ) : null}
-          {error ? <Callout text={error} /> : null}
-          <PillButton label={confirmLabel} tone="danger" busy={busy} onPress={onConfirm} />
-          <PillButton
-            label={cancelLabel ?? t("dialogs.cancel")}
-            tone="neutral"
-            disabled={busy}
-            onPress={onCancel}
-          />
-        </Card>
-      </ScrollView>
+            {detail ? (
+              <Typography color={COLORS.inkSoft} centred>
+                {detail}
+              </Typography>
+            ) : null}
+            {error ? <Callout text={error} /> : null}
+            <PillButton label={confirmLabel} tone="danger" busy={busy} onPress={onConfirm} />
+            <PillButton
+              label={cancelLabel ?? t("dialogs.cancel")}
+              tone="neutral"
+              disabled={busy}
+              onPress={onCancel}
+            />
+          </Card>
+        </ScrollView>
+      </DoubleTapGuard>
     </Modal>
   );
 }

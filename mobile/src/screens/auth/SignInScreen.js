@@ -9,7 +9,9 @@ import FormField from "../../components/ui/FormField";
 import FormScroll from "../../components/ui/FormScroll";
 import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
+import RoundButton from "../../components/ui/RoundButton";
 import Typography from "../../components/ui/Typography";
+import { EyeIcon, EyeOffIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
 import { dropInterruptedAction, register, resumeAfterSignIn, signIn } from "../../flows/account";
 import { failureText } from "../../utils/failureText";
@@ -23,8 +25,9 @@ const FIELD_OF_REFUSAL = { email_taken: "email", wrong_credentials: "password" }
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const [mode, setMode] = useState("signIn");
+  const [passwordShown, setPasswordShown] = useState(false);
   const { schema, send, other, password } = MODES[mode];
-  const { control, handleSubmit, setError, setFocus, clearErrors } = useForm({
+  const { control, handleSubmit, setError, setFocus, clearErrors, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { displayName: "", email: "", password: "" },
   });
@@ -52,7 +55,7 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <Page title={t(`auth.${mode}.title`)}>
-      <FormScroll>
+      <FormScroll attempt={formState.submitCount}>
         <Typography color={COLORS.inkSoft}>{t("auth.why")}</Typography>
         {mode === "register" && (
           <FormField
@@ -85,7 +88,15 @@ export default function SignInScreen({ navigation }) {
           label={t("auth.password")}
           hint={mode === "register" && t("auth.passwordHint")}
           errorText={t(`auth.${mode}.passwordError`)}
-          secureTextEntry
+          secureTextEntry={!passwordShown}
+          autoCorrect={false}
+          action={
+            <RoundButton
+              icon={passwordShown ? EyeOffIcon : EyeIcon}
+              label={t(passwordShown ? "auth.hidePassword" : "auth.showPassword")}
+              onPress={() => setPasswordShown(!passwordShown)}
+            />
+          }
           autoComplete={password}
           autoCapitalize="none"
           returnKeyType="go"

@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { candidateInput } from "@nightlife/domain/inputs.js";
+import { changedFields } from "@nightlife/domain/venueMerge.js";
 import Callout from "../../components/ui/Callout";
 import Card from "../../components/ui/Card";
 import ConfirmDialog from "../../components/ui/ConfirmDialog";
@@ -13,25 +14,51 @@ import FormScroll from "../../components/ui/FormScroll";
 import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
 import { TrashIcon } from "../../constants/icons";
-import { useKeptForm } from "../../hooks/useKeptDraft";
+import { refill, useKeptForm } from "../../hooks/useKeptDraft";
+import { queryClient } from "../../lib/queryClient";
+import { catalogueQuery } from "../../queries/catalogue";
 import { curatorService } from "../../services/curatorService";
 import { failureText } from "../../utils/failureText";
 import { notify } from "../../utils/notify";
 
+const valuesOf = (city) => ({ name: city?.name ?? "", country: city?.country ?? "" });
+
 export default function CandidateFormScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const city = route.params?.city;
+  const [city, setCity] = useState(route.params?.city);
   const [asking, setAsking] = useState(false);
   const form = useForm({
     resolver: zodResolver(candidateInput),
-    defaultValues: { name: city?.name ?? "", country: city?.country ?? "" },
+    defaultValues: valuesOf(city),
   });
 
   const { control, handleSubmit, formState } = form;
   useKeptForm(form);
+  async function edit(values) {
+    const changes = changedFields(city, values);
+    try {
+      return await curatorService.editCity(city.id, { ...changes, was: valuesOf(city) });
+    } catch (failure) {
+      if (failure.code !== "edited_meanwhile") throw failure;
+      const { cities } = await queryClient.fetchQuery({
+        ...catalogueQuery,
+        staleTime: 0,
+        retry: false,
+      });
+      const latest = cities.find(({ id }) => id === city.id) ?? city;
+      setCity(latest);
+      refill(form, { ...valuesOf(latest), ...changes });
+      throw failure;
+    }
+  }
+
+  const problemOf = (failure) =>
+    failure.code === "edited_meanwhile"
+      ? t("curator.candidate.editedMeanwhile", valuesOf(city))
+      : failureText(failure);
+
   const save = useMutation({
-    mutationFn: (values) =>
-      city ? curatorService.editCity(city.id, values) : curatorService.createCity(values),
+    mutationFn: (values) => (city ? edit(values) : curatorService.createCity(values)),
     onSuccess: () => notify.success(t("curator.candidate.saved")),
   });
   const remove = useMutation({
@@ -48,7 +75,7 @@ export default function CandidateFormScreen({ navigation, route }) {
   return (
     <Page title={t(city ? "curator.candidate.editTitle" : "curator.candidate.newTitle")}>
       <DiscardGuard when={formState.isDirty && !finished} />
-      <FormScroll>
+      <FormScroll attempt={formState.submitCount}>
         <Card>
           <FormField
             control={control}
@@ -67,7 +94,7 @@ export default function CandidateFormScreen({ navigation, route }) {
             maxLength={2}
           />
         </Card>
-        {save.error && <Callout text={failureText(save.error)} />}
+        {save.error && <Callout text={problemOf(save.error)} />}
         <PillButton label={t("curator.save")} busy={save.isPending} onPress={submit} />
         {city && (
           <PillButton

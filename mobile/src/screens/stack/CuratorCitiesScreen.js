@@ -7,6 +7,7 @@ import RoundButton from "../../components/ui/RoundButton";
 import { PlusIcon, VoteIcon } from "../../constants/icons";
 import { useFreshVotes } from "../../hooks/useVote";
 import { useCatalogue } from "../../queries/catalogue";
+import { countryName } from "../../utils/countryName";
 import { joined } from "../../utils/wording";
 
 export default function CuratorCitiesScreen({ navigation }) {
@@ -28,7 +29,10 @@ export default function CuratorCitiesScreen({ navigation }) {
               icon={VoteIcon}
               title={city.name}
               detail={[
-                joined(city.country, t("curator.cities.votes", { count: city.voteCount })),
+                joined(
+                  countryName(city.country),
+                  t("curator.cities.votes", { count: city.voteCount }),
+                ),
                 t("curator.cities.id", { id: city.id }),
               ].join("\n")}
               onPress={() => navigation.navigate("CandidateForm", { city })}

@@ -7,11 +7,11 @@ import { LightbulbIcon } from "../../constants/icons";
 import { usePagedList } from "../../hooks/usePagedList";
 import { accountKey } from "../../queries/account";
 import { curatorService } from "../../services/curatorService";
-import { momentText, shownZone } from "../../utils/wording";
+import { momentText } from "../../utils/wording";
 
 export default function CuratorProposalsScreen() {
   const { t } = useTranslation();
-  const zone = shownZone();
+
   const list = usePagedList(accountKey("proposals"), curatorService.proposalPage, "proposals");
   return (
     <Page title={t("curator.proposals.title")}>
@@ -22,7 +22,7 @@ export default function CuratorProposalsScreen() {
             <ListRow
               icon={LightbulbIcon}
               title={item.text}
-              detail={momentText(Date.parse(item.createdAt), zone)}
+              detail={momentText(Date.parse(item.createdAt))}
             />
           </Card>
         )}

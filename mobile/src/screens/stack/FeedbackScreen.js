@@ -8,6 +8,7 @@ import CardList from "../../components/ui/CardList";
 import ConfirmDialog from "../../components/ui/ConfirmDialog";
 import Page from "../../components/ui/Page";
 import PillButton from "../../components/ui/PillButton";
+import RefreshButton from "../../components/ui/RefreshButton";
 import Typography from "../../components/ui/Typography";
 import { MessageSquareIcon, TrashIcon } from "../../constants/icons";
 import { usePagedList } from "../../hooks/usePagedList";
@@ -43,7 +44,7 @@ export default function FeedbackScreen({ route }) {
   );
 
   return (
-    <Page title={t("feedback.title")}>
+    <Page title={t("feedback.title")} action={<RefreshButton queryKey={QUERY_KEY} />}>
       <CardList
         {...list}
         empty={{
@@ -53,7 +54,7 @@ export default function FeedbackScreen({ route }) {
         }}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
-          <FeedbackCard feedback={item}>
+          <FeedbackCard feedback={item} venueName={item.venueName}>
             {item.status === "open" && (
               <PillButton
                 compact

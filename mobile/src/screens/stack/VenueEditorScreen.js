@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ArchiveButton from "../../components/curator/ArchiveButton";
+import ConflictCard from "../../components/curator/ConflictCard";
 import HoursFields from "../../components/curator/HoursFields";
 import PlaceFields from "../../components/curator/PlaceFields";
 import TraitFields from "../../components/curator/TraitFields";
@@ -23,17 +24,18 @@ import { cityName } from "../../utils/wording";
 export default function VenueEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [city] = useState(() => liveCityById(route.params.cityId));
-  const { form, venue, finished, unsaved, busy, failure, save, setStatus } = useVenueEditor(
-    city,
-    route.params.venue,
-  );
+  const { form, venue, conflicts, settle, finished, unsaved, busy, failure, save, setStatus } =
+    useVenueEditor(city, route.params.venue);
 
   useEffect(() => {
     if (finished) navigation.goBack();
   }, [finished, navigation]);
 
+  const { errors, submitCount } = form.formState;
+
   function problem() {
-    if (Object.keys(form.formState.errors).length > 0) return t("curator.venue.invalid");
+    if (conflicts.length > 0) return t("curator.conflict.choose");
+    if (Object.keys(errors).length > 0) return t("curator.venue.invalid");
     if (failure?.code === "edited_meanwhile") return t("curator.venue.editedMeanwhile");
     return failure && failureText(failure);
   }
@@ -42,7 +44,16 @@ export default function VenueEditorScreen({ navigation, route }) {
   return (
     <Page title={t(venue ? "curator.venue.editTitle" : "curator.venue.newTitle")}>
       <DiscardGuard when={unsaved} />
-      <FormScroll>
+      <FormScroll attempt={`${submitCount} ${conflicts}`}>
+        {conflicts.map((part) => (
+          <ConflictCard
+            key={part}
+            part={part}
+            control={form.control}
+            theirs={venue}
+            onSettle={settle}
+          />
+        ))}
         <Card>
           <View style={styles.tags}>
             <Tag icon={Building2Icon} label={cityName(city)} colors={TONES.brand} />
@@ -61,7 +72,7 @@ export default function VenueEditorScreen({ navigation, route }) {
         </Card>
         <PlaceFields form={form} city={city} />
         <TraitFields control={form.control} />
-        <HoursFields form={form} />
+        <HoursFields control={form.control} />
         {venue && <ArchiveButton venue={venue} disabled={busy} onChange={setStatus} />}
       </FormScroll>
       <View style={styles.footer}>

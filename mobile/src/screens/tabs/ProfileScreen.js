@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Linking, ScrollView, StyleSheet } from "react-native";
 import { LOCALES } from "@nightlife/domain/inputs.js";
@@ -26,7 +27,8 @@ import { GUTTER, TONES } from "../../constants/theme";
 import { asMember, chooseLanguage } from "../../flows/account";
 import { signOut } from "../../flows/session";
 import { openScreen } from "../../lib/navigation";
-import { useProfile } from "../../queries/account";
+import { revalidate } from "../../lib/queryClient";
+import { profileQuery, useProfile } from "../../queries/account";
 import { useSessionStore } from "../../stores/sessionStore";
 import { notify } from "../../utils/notify";
 
@@ -42,10 +44,14 @@ const CURATOR_LINKS = [
   { screen: "CuratorProposals", topic: "proposals", icon: LightbulbIcon },
 ];
 
+// A role is given by the operator, of which the app hears nothing.
+const refreshProfile = () => revalidate(profileQuery);
+
 export default function ProfileScreen() {
   const { t, i18n } = useTranslation();
   const { user } = useProfile();
   const expired = useSessionStore((state) => state.expired);
+  useFocusEffect(refreshProfile);
   return (
     <Page tab title={t("tabs.Profile")}>
       <ScrollView contentContainerStyle={styles.content}>
