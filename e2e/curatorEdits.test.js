@@ -170,16 +170,27 @@ browserTest("a time is read when its field is left", async (t) => {
 });
 
 browserTest("a refused Save scrolls to its field", async (t) => {
-  const { page } = await openForm(t);
-  await timeField(page, "Saturday", "Closes").fill("99");
-  await field(page, "Name").click();
-  await tap(page, "Save");
+  const { server, user } = await startWithCurator(t);
+  const page = await openList(t, server, user, "Venues");
+  async function saveAndSee(text) {
+    await field(page, "Name").click();
+    await tap(page, "Save");
+    const problem = await page.getByText(text).elementHandle();
+    await page.waitForFunction(
+      (node) => node.getBoundingClientRect().bottom < innerHeight - 120,
+      problem,
+    );
+  }
+  await row(page, "Add a venue").click();
+  await field(page, "Name").fill("Le Motel");
+  await findAddress(page, ADDRESS);
+  await seeText(page, "The pin is here");
+  await saveAndSee("Choose one of these");
 
-  const error = await page.getByText("Use 00:00 to 23:59").elementHandle();
-  await page.waitForFunction(
-    (text) => text.getBoundingClientRect().bottom < innerHeight - 120,
-    error,
-  );
+  await tap(page, "Lounge", "radio");
+  await tap(page, "Saturday: add hours");
+  await timeField(page, "Saturday", "Closes").fill("99");
+  await saveAndSee("Use 00:00 to 23:59");
 });
 
 browserTest(

@@ -2,7 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { changedFields } from "@nightlife/domain/venueMerge.js";
-import { queryClient } from "../lib/queryClient";
+import { queryClient, revalidate } from "../lib/queryClient";
+import { accountKey } from "../queries/account";
 import { curatorService } from "../services/curatorService";
 import { notify } from "../utils/notify";
 import { curatorVenuesQuery } from "./useCuratorVenues";
@@ -37,6 +38,7 @@ export function useVenueEditor(city, opened) {
       venues?.map((one) => (one.id === stored.id ? stored : one)),
     );
     queryClient.invalidateQueries({ queryKey: listQuery.queryKey });
+    revalidate({ queryKey: accountKey("feedback") });
   }
 
   const write = useMutation({

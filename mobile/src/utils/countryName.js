@@ -7,4 +7,8 @@ import i18n from "../lib/i18n";
 // Hermes has no Intl.DisplayNames.
 [en, fr, uk].forEach(registerLocale);
 
-export const countryName = (code) => getName(code, i18n.language) ?? code;
+export function countryName(code) {
+  const [official, everyday = official] = getName(code, i18n.language, { select: "all" }) ?? [code];
+  const isAcronym = everyday === everyday.toUpperCase();
+  return !isAcronym && everyday.length < official.length ? everyday : official;
+}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CheckIcon, InfoIcon, MapPinIcon } from "../../constants/icons";
 import { TONES } from "../../constants/theme";
 import { joined } from "../../utils/wording";
@@ -18,12 +18,21 @@ export default function AddressMatches({ addressesLoaded, candidates, point, onC
       />
     );
   }
+  const shared = candidates[0].differs.filter((way) =>
+    candidates.every(({ differs }) => differs.includes(way)),
+  );
+  const remarksOn = (ways) => ways.map((way) => t(`curator.place.differs.${way}`));
+
   return (
-    <View>
+    <View style={styles.list}>
       <Typography variant="label" role="status">
         {t("curator.place.matches", { count: candidates.length })}
       </Typography>
+      {remarksOn(shared).map((remark) => (
+        <Callout key={remark} tone="caution" icon={InfoIcon} text={remark} />
+      ))}
       {candidates.map((match, index) => {
+        const remarks = remarksOn(match.differs.filter((way) => !shared.includes(way)));
         const pinned = match.lat === point?.lat && match.lon === point?.lon;
         return (
           <ListRow
@@ -31,17 +40,16 @@ export default function AddressMatches({ addressesLoaded, candidates, point, onC
             icon={pinned ? CheckIcon : MapPinIcon}
             colors={pinned ? TONES.brand : TONES.neutral}
             title={match.address}
-            detail={t(pinned ? "curator.place.pinIsHere" : "curator.place.movePinHere")}
-            onPress={() => onChoose(match)}
-          >
-            {match.differs.length > 0 && (
-              <Typography variant="strong" color={TONES.caution.text}>
-                {joined(...match.differs.map((way) => t(`curator.place.differs.${way}`)))}
-              </Typography>
+            detail={joined(
+              ...remarks,
+              t(pinned ? "curator.place.pinIsHere" : "curator.place.movePinHere"),
             )}
-          </ListRow>
+            onPress={() => onChoose(match)}
+          />
         );
       })}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: 6 } });

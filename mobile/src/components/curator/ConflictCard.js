@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { metresBetween } from "@nightlife/domain/geo.js";
 import { periodsOn } from "@nightlife/domain/listedHours.js";
 import { periodsText } from "../../utils/hoursWording";
 import { venueOfForm } from "../../utils/venueForm";
@@ -47,6 +48,7 @@ function wordingOf(part, mine, t) {
   if (part !== "place") return [t(`traitGroups.${part}`), (venue) => t(`${part}.${venue[part]}`)];
 
   const pinOf = (venue) =>
-    venue !== mine && t("curator.conflict.pinAway", { distance: distanceText(mine, venue) });
+    metresBetween(mine, venue) > 0 &&
+    t("curator.conflict.pinAway", { distance: distanceText(mine, venue) });
   return [t("curator.place.address"), (venue) => joined(venue.address, pinOf(venue))];
 }

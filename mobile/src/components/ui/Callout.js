@@ -13,7 +13,7 @@ export default function Callout({ text, tone = "danger", icon: Icon = CircleAler
       role="alert"
       style={[styles.callout, { backgroundColor: tint }, style]}
     >
-      <Icon size={16} color={color} />
+      <Icon size={16} color={color} style={styles.icon} />
       <Typography variant="strong" color={color} style={styles.text}>
         {text}
       </Typography>
@@ -30,5 +30,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: RADII.field,
   },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });
