@@ -3,6 +3,7 @@ import { parseTags } from "./tags.js";
 
 const NO_VALUE = /^(?:NA|#?[Nn]\/[Aa]|NULL|null|NaN|nan|\\N|[-–—])$/;
 const NEEDS_CLEANING = /[^ -~]| {2}/;
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const NESTED = /^(?:\[ ?)?\{ ?(?:["'}]|\w+[=:])|^\[ ?["'\]]/;
 const MAX_REMEMBERED_HEADERS = 10_000;
 const MAX_LISTED_LENGTH = 300;
@@ -115,6 +116,7 @@ const clean = (text) =>
   text
     .toWellFormed()
     .normalize()
+    .replace(FULL_WIDTH, (letters) => letters.normalize("NFKC"))
     .replace(/[\u200b\u00ad]/g, "")
     .replace(/[\s\p{Cc}]+/gu, " ");
 

@@ -1,3 +1,4 @@
+import { parseInstant } from "#domain/time.js";
 import { isYes } from "../columns.js";
 import { SKIPPED } from "../skipped.js";
 import { kindCellOf } from "./kinds.js";
@@ -33,7 +34,7 @@ export function isClosed(record, now) {
     CLOSED_HOURS.test(openingHours) ||
     CLOSED_NAME.test(name) ||
     CLOSED_STATUS.test(status) ||
-    (Boolean(closedOn) && !(Date.parse(closedOn) > now)) ||
+    (Boolean(closedOn) && !(parseInstant(closedOn, "UTC") > now)) ||
     (Boolean(formerKind) && !kindCellOf(record) && !openingHours)
   );
 }

@@ -32,6 +32,7 @@ const SAME_AS_CLEAN = {
   "labels formatted as numbers": [CSV.replace("75002", "75 002").replace(",12,", ",12.0,")],
   "Windows line ends and a BOM": [`\ufeff${CSV.replaceAll("\n", "\r\n")}`],
   "old Mac line ends": [CSV.replaceAll("\n", "\r")],
+  "full-width digits": [CSV.replace("48.85", "４８.８５")],
   "decomposed accents": [CSV.normalize("NFD")],
   "UTF-16": [iconv.encode(table("\t"), "utf-16le", { addBOM: true })],
   "big-endian UTF-16 JSON": [iconv.encode(GEOJSON, "utf-16be", { addBOM: true })],

@@ -85,12 +85,13 @@ const FILES = {
       "date_closed;fsq_category_labels",
       ";[Retail > Florist, Dining and Drinking > Bar > Lounge]",
       "2020-05-01;[Dining and Drinking > Bar]",
+      "43952;[Dining and Drinking > Bar]",
       ";[Retail > Pharmacy]",
       ";[]",
       ";",
     ),
     ["lounge"],
-    { closed: 1, "not nightlife": 3 },
+    { closed: 2, "not nightlife": 3 },
   ],
   "OpenStreetMap's tags for music and clientele": [
     overpass(
