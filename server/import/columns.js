@@ -15,7 +15,7 @@ export const isYes = (text = "") => /^(?:yes|true|1|oui|так|only|primary|serv
 
 /** Undoes what a spreadsheet does to a label that looks like a number: 12.0, "75 002". */
 export const asTyped = (text) =>
-  text?.replace(/^(\d{1,3})[ ,.](\d{3})$/, "$1$2").replace(/^(\d+)[.,]0+$/, "$1");
+  /^\d+[ ,.]\d+$/.test(text) ? text.replace(/^(\d{1,3})[ ,.](\d{3})$|[.,]0+$/, "$1$2") : text;
 
 /**
  * Finds an importer's fields among a file's headers, or a JSON object's keys.

@@ -54,10 +54,12 @@ export function createNeighbourhood(venues) {
   const byCell = new Map();
   for (const venue of venues) addUnder(byCell, keyAt(venue, 0, 0), venue);
 
-  return (point, metres = SAME_PLACE_M) =>
-    AROUND.flatMap((north) => AROUND.map((east) => byCell.get(keyAt(point, north, east)) ?? []))
-      .flatMap((cell) => (cell.length > MAX_NEIGHBOURS ? [] : cell))
-      .filter((other) => metresBetween(other, point) <= metres);
+  return (point, metres = SAME_PLACE_M) => {
+    const isNear = (other) => metresBetween(other, point) <= metres;
+    return AROUND.flatMap((north) =>
+      AROUND.map((east) => byCell.get(keyAt(point, north, east)) ?? []),
+    ).flatMap((cell) => (cell.length > MAX_NEIGHBOURS ? [] : cell.filter(isNear)));
+  };
 }
 
 function addUnder(lists, key, venue) {
@@ -66,9 +68,10 @@ function addUnder(lists, key, venue) {
 }
 
 /** A stored venue as the file last gave it, so that a curator's changes do not hide it. */
-export function identityOfRow({ id, sourceId, importedAs, name, lat, lon }) {
-  const identity = importedAs ? JSON.parse(importedAs) : { name, lat, lon };
-  return { ...identity, id, sourceId, isImported: importedAs !== null };
+export function identityOfRow(row) {
+  const { id, sourceId, importedAs } = row;
+  const { name, lat, lon } = importedAs ? JSON.parse(importedAs) : row;
+  return { id, sourceId, name, lat, lon, isImported: importedAs !== null };
 }
 
 export const importedAsOf = ({ name, lat, lon }) => JSON.stringify({ name, lat, lon });

@@ -18,15 +18,15 @@ export function planImport(venues, rows, city, { archiveMissing }) {
   const plan = { additions: [], updates: [], unchanged: 0 };
 
   for (const venue of venues) {
-    const given = { ...blanks, ...givenFields(venue), importedAs: importedAsOf(venue) };
+    const given = givenFields(venue, blanks);
     const row = unlisted.get(matches.get(venue)?.id);
     unlisted.delete(row?.id);
     if (!row) {
       plan.additions.push(
-        withUsualCloses({ ...BLANKS, kind: "other", sourceId: null, ...given }, city),
+        withUsualCloses({ kind: "other", sourceId: null, ...BLANKS, ...given }, city),
       );
     } else if (row.importedAs) {
-      const update = updateOf(row, { ...fittedTo(row, given, city), status: "active" });
+      const update = updateOf(row, fittedTo(row, given, city));
       if (update.changes) plan.updates.push(update);
       else plan.unchanged++;
     }
@@ -69,8 +69,8 @@ export function changesTo(row, given) {
 
 // A kind that a curator chose says nothing of what the file called the venue.
 const storedVenueOf = (row) => ({
-  ...identityOfRow(row),
   status: row.status,
+  ...identityOfRow(row),
   kind: JSON.parse(row.editedFields).includes("kind") ? "other" : row.kind,
 });
 
@@ -92,5 +92,8 @@ const blanksStatedBy = (venues) =>
     ),
   );
 
-const givenFields = (venue) =>
-  Object.fromEntries(Object.entries(venue).filter(([, value]) => value !== undefined));
+function givenFields(venue, blanks) {
+  const given = { status: "active", importedAs: importedAsOf(venue), ...blanks };
+  for (const field in venue) if (venue[field] !== undefined) given[field] = venue[field];
+  return given;
+}

@@ -85,7 +85,11 @@ export function createVenueReader(city, fallbackKind, onNote) {
     const place = placeInCity(record, city);
     if (place.skipped) return place;
     return {
-      ...{ sourceId: sourceIdOf(record), name, kind, ...place },
+      sourceId: sourceIdOf(record),
+      name,
+      kind,
+      lat: place.lat,
+      lon: place.lon,
       address: ifGiven(record.address ?? record.street, () => addressOf(record)),
       openingHours: ifGiven(openingHours, hoursOf),
       ...traitsOf(record, () => onNote("unknown traits")),
