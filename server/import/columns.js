@@ -22,8 +22,9 @@ export const asTyped = (text) =>
  * `fields` has each field's usual headers, best first, then any pattern for their keys; `chosen` has
  * those given with --column. Each of `needs` lists the sets of fields that would meet it.
  * A field in `shown` reaches users as it is, so an object or a list leaves it empty.
+ * In one of the `flags`, a yes under any of its headers wins.
  */
-export function createColumns({ fields, needs, shown }, chosen = []) {
+export function createColumns({ fields, needs, shown, flags = [] }, chosen = []) {
   const headersByField = { ...fields, tags: ["other_tags", "tags"] };
   const chosenByField = new Map(chosen.map(([name, header]) => [fieldNamed(name), header]));
   const taken = new Set([...chosenByField.values()].map(keyOf));
@@ -32,7 +33,12 @@ export function createColumns({ fields, needs, shown }, chosen = []) {
   for (const [field, headers] of Object.entries(headersByField)) {
     const isChosen = chosenByField.has(field);
     (isChosen ? [chosenByField.get(field)] : headers).forEach((header, rank) => {
-      const meaning = { field, rank, isShown: shown.includes(field) };
+      const meaning = {
+        field,
+        rank,
+        isShown: shown.includes(field),
+        isFlag: flags.includes(field),
+      };
       if (header instanceof RegExp) patterns.push({ ...meaning, pattern: header });
       else if (isChosen || !taken.has(keyOf(header))) meanings.set(keyOf(header), meaning);
     });
@@ -99,7 +105,7 @@ export function createColumns({ fields, needs, shown }, chosen = []) {
 
 function fill(record, found, values) {
   for (const { meaning, at } of found) {
-    if (record[meaning.field]) continue;
+    if (meaning.isFlag ? isYes(record[meaning.field]) : record[meaning.field]) continue;
     const text = textOf(values[at]);
     record[meaning.field] = meaning.isShown && NESTED.test(text) ? "" : text;
   }

@@ -19,7 +19,8 @@ const NUMBER_FIRST = new RegExp(
   "iu",
 );
 const NUMBER_AFTER_COMMA = new RegExp(
-  String.raw`(?:^|, ?)(?<street>[^,]*\p{L}[^,]*), ?(?:буд(?:инок|\.)? ?|№ ?)?(?<number>(?!\d{5})\d[^,]*)`,
+  String.raw`(?:^|, ?)(?<street>[^,]*\p{L}[^,]*), ?(?:(?:будинок|буд\.?|б\.|№) ?)?` +
+    String.raw`(?<number>(?!\d{5})${DIGITS}(?:${SUFFIX})?(?: ?к\p{L}*\.? ?\d+)?)(?:,|$)`,
   "iu",
 );
 const NUMBER_LAST = new RegExp(

@@ -16,9 +16,10 @@ const RULE = new RegExp(
   `(?<joiner>^|; |, | )(?:(?<days>${DAYS}(?:,${DAYS})*) )?(?<spans>${SPAN}(?:(?:, ?| )${SPAN})*|off)`,
   "gy",
 );
+const OFF_WITHOUT_DAYS = new RegExp(String.raw`(?<!${DAYS} )\boff\b`);
 const HALF_DAY_TIME = /\b(?:1[0-2]|0?[1-9])(?:[:.]\d\d)? ?[ap]\.?m\b\.?/gi;
 const BREAK = new RegExp(
-  String.raw`(?:^|[;,]) ?((?:(?:${MONTHS.join("|")})[-\d, ]{0,20}){1,24}):? (?:off|closed)`,
+  String.raw`(?:^|;|(?<=\d|off),) ?(?!Mar:? \D)((?:(?:${MONTHS.join("|")})[-\d, ]{0,20}){1,24}):? (?:off|closed)`,
   "gi",
 );
 // A week of hours cannot hold Christmas or a summer break, and is right for the rest of the year.
@@ -41,6 +42,8 @@ function periodsOfText(text) {
   const breaks = [...text.matchAll(BREAK)].map(([, dates]) => dates).join("; ");
   if (breaks && !isShortBreak(breaks)) return undefined;
   const spelled = respell(text.replace(BREAK, ""));
+  // "Closed Monday, Tue-Sun 5pm-2am" does not tell where the closed days end.
+  if (OFF_WITHOUT_DAYS.test(spelled)) return undefined;
   // Most texts are in the standard form by now, and the library takes a millisecond each.
   const rules = rulesOf(spelled) ?? rulesOf(standardise(spelled));
   return rules && weekOf(rules);

@@ -21,6 +21,7 @@ const PUNCTUATION = [
   [/ +/g, " "],
   [/ ?(?:[-–—]|=>) ?/g, "-"],
   [new RegExp(`(${DAY}) ?[ ,&] ?(?=${DAY})`, "g"), "$1,"],
+  [/Mo-Su,(?! |PH)/g, ""],
   [new RegExp(String.raw`(?<=[\d+]|off|[ap]m) ?[ ,/|] ?(?=${DAY})`, "gi"), ", "],
   [/^[;, ]+|[;,. ]+$/g, ""],
 ];

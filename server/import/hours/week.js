@@ -3,6 +3,7 @@ import { DAY_MINUTES, clockOfMinutes, minutesOfClock } from "#domain/time.js";
 import { WEEKDAYS } from "./dayNames.js";
 
 const WEEKEND_NIGHTS = [5, 6];
+const MAX_HANDOVER_MINUTES = 120;
 const [SMALL_HOURS, DAWN, MORNING, AFTERNOON, EVENING, LATE] = [2, 6, 8, 13, 20, 22].map(
   (hour) => hour * 60,
 );
@@ -15,6 +16,7 @@ export function weekOf(texts) {
 
   const rules = texts.map(ruleOf);
   if (!rules.every((rule) => rule.spans.every(isPlausible))) return undefined;
+  if (rules.some(mayBeHappyHour)) return undefined;
   const periods = withTailsJoined(rules.reduce(applyRule, [])).map(periodOf);
   return periods.length > 0 ? periods.sort((a, b) => a.weekday - b.weekday) : undefined;
 }
@@ -64,6 +66,18 @@ function isPlausible({ start, end, openEnd }) {
   );
 }
 
+// As an exception, the ", Mo-Fr 17:00-20:00" after a whole week's nights would close Friday's.
+function mayBeHappyHour({ isAdditional, spans }, at, rules) {
+  const nights = rules
+    .slice(0, at)
+    .flatMap((rule) => rule.spans)
+    .filter(isWeekendEvening);
+  return (
+    isAdditional &&
+    spans.some((span) => span.end <= EVENING && nights.some((night) => overlap(night, span)))
+  );
+}
+
 // By the standard, a rule after a semicolon replaces its days, and one after a comma adds to them.
 function applyRule(week, { weekdays, isAdditional, spans }, _, rules) {
   const sameDays = week.filter((span) => weekdays.includes(span.day));
@@ -72,7 +86,17 @@ function applyRule(week, { weekdays, isAdditional, spans }, _, rules) {
   const adds =
     spans.length > 0 &&
     (isAdditional || (untouched.length === sameDays.length && meansToAdd(spans, sameDays, rules)));
-  return [...otherDays, ...(adds ? untouched : []), ...spans];
+  const own = isAdditional ? spans.map((span) => carryingOn(sameDays, span)) : spans;
+  return [...otherDays, ...(adds ? untouched : []), ...own];
+}
+
+// A span that starts as another nearly ends lengthens it: 10:00-24:00, Fr 23:00-05:00.
+function carryingOn(earlier, span) {
+  const before = earlier.find(
+    (old) =>
+      overlap(old, span) && old.end - span.start <= MAX_HANDOVER_MINUTES && old.end < span.end,
+  );
+  return before ? { ...span, start: Math.min(before.start, span.start) } : span;
 }
 
 // Mappers often write a semicolon for a comma. Nobody lists hours only to erase them.
@@ -81,13 +105,15 @@ function meansToAdd(spans, erased, rules) {
     rules.slice(rule + 1).some((later) => !later.isAdditional && later.weekdays.includes(day));
   return (
     spans.every(isTail) ||
-    (erased.every(isTail) && spans.some((span) => span.end === DAY_MINUTES)) ||
-    erased.some(({ day, end }) => WEEKEND_NIGHTS.includes(day) && end > EVENING) ||
+    (erased.every(isTail) && spans.some((span) => Math.abs(span.end - DAY_MINUTES) <= 1)) ||
+    erased.some(isWeekendEvening) ||
     erased.some(({ rule }) => rules[rule].weekdays.every((day) => isReplacedAfter(rule, day)))
   );
 }
 
 const overlap = (a, b) => a.day === b.day && a.start < b.end && b.start < a.end;
+
+const isWeekendEvening = ({ day, end }) => WEEKEND_NIGHTS.includes(day) && end > EVENING;
 
 const isTail = ({ start, end }) => start % DAY_MINUTES === 0 && end - start < AFTERNOON;
 

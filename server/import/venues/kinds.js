@@ -13,10 +13,7 @@ const KIND_WORDS = [
   ["nightclub", "night ?club|dance club|disco|discothèque|boîtes? de nuit|нічний клуб"],
   ["lounge", "lounge|hookah|shisha|chicha|кальян|кальянна|лаунж"],
   ["pub", "bar|(?:gastro|brew)?pub|biergarten|beer (?:garden|hall)|taproom|tavern|saloon|бар|паб"],
-  [
-    "other",
-    "(?:jazz|blues|rock|salsa) club|jazz (?:and )?blue|music venue|karaoke|караоке|cabaret",
-  ],
+  ["other", "jazz|(?:blues|rock|salsa) club|music venue|karaoke|караоке|cabaret"],
   ["other", "nightlife|(?<=^ )(?:other|club|клуб)(?=s? $)"],
 ].map(([kind, words]) => [kind, anyOf(words)]);
 
@@ -30,7 +27,7 @@ const LOOKALIKES = anyOf(
 /** The labels of a cell such as "cafe;bar" or "[Dining > Bar, Arts]", as words between spaces. */
 export const labelsIn = (cell) =>
   foldText(cell)
-    .split(/[;,|/]/)
+    .split(/[;,|/&]|' '/)
     .map((label) => ` ${label.replace(/[^\p{L}\p{N}]+/gu, " ").trim()} `);
 
 export const kindCellOf = (record) =>

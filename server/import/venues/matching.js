@@ -7,6 +7,8 @@ const SAME_SPOT_M = 10;
 const MAX_SHARE_RESPELT = 0.3;
 const COMMON_WORDS = / (?:le|la|les|l|the|and|et|chez|bar|pub|cafe|club|бар|паб|клуб)(?= )/g;
 
+const ownWords = new WeakMap();
+
 /** Maps a file's venues to the stored identities that they are, from the surest sign to the least. */
 export function matchToStored(venues, identities) {
   const matches = new Map();
@@ -27,17 +29,22 @@ export function matchToStored(venues, identities) {
   claim(stored.withSameId);
 
   const storedNear = createNeighbourhood(unclaimed);
-  claim((venue) => [
-    ...stored.withSamePlace(venue),
-    ...storedNear(venue).filter((other) => isRespelling(venue.name, other.name)),
-  ]);
+  const alike = (share) => (venue) =>
+    storedNear(venue).filter((old) => mayBeOne(venue, old) && isRespelling(venue, old, share));
+  claim((venue) => [...stored.withSamePlace(venue), ...alike(0)(venue)]);
 
-  const renames = renamesAmong(unmatched(), [...unclaimed].filter(isListed));
-  const lacking = [...unclaimed].filter(isListed).length - renames.size;
   // A file that lacks most of the city is another list, whose bar may well share an address.
-  if (lacking <= identities.filter(isListed).length / 2) claim((venue) => renames.get(venue) ?? []);
-  return matches;
+  const sure = new Map(matches);
+  const half = identities.filter(isListed).length / 2;
+  const departures = () => [...unclaimed].filter(isListed);
+  claim((venue) => alike(MAX_SHARE_RESPELT)(venue).filter(({ isImported }) => isImported));
+  const renames = renamesAmong(unmatched(), departures());
+  claim((venue) => renames.get(venue) ?? []);
+  return departures().length <= half ? matches : sure;
 }
+
+const mayBeOne = (venue, old) =>
+  !(venue.sourceId && old.sourceId) && [venue.kind ?? old.kind, "other"].includes(old.kind);
 
 // A new name where an archived bar stood is a new bar.
 const isListed = ({ isImported, status }) => isImported && status === "active";
@@ -54,17 +61,20 @@ function renamesAmong(arrivals, departures) {
         old &&
         others.length === 0 &&
         arrivedNear(old, SAME_SPOT_M).length === 1 &&
-        !(venue.sourceId && old.sourceId) &&
-        [venue.kind ?? old.kind, "other"].includes(old.kind),
+        mayBeOne(venue, old),
     ),
   );
 }
 
-function isRespelling(...names) {
-  const [one, other] = names.map((name) =>
-    keyOf(labelsIn(name).join("").replace(COMMON_WORDS, "")),
-  );
+function isRespelling(venue, old, share) {
+  const [one, other] = [venue, old].map(ownWordsOf);
+  const slips = Math.max(one.length, other.length) * share;
   const digitsOf = (text) => text.replace(/\D/g, "");
-  const slips = Math.max(one.length, other.length) * MAX_SHARE_RESPELT;
-  return one !== "" && digitsOf(one) === digitsOf(other) && distance(one, other) <= slips;
+  return one !== "" && distance(one, other) <= slips && digitsOf(one) === digitsOf(other);
+}
+
+function ownWordsOf(venue) {
+  if (!ownWords.has(venue))
+    ownWords.set(venue, keyOf(labelsIn(venue.name).join("").replace(COMMON_WORDS, "")));
+  return ownWords.get(venue);
 }

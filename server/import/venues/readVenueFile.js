@@ -3,7 +3,7 @@ import { readRecords } from "../files/records.js";
 import { SKIPPED, countIn, formatCount, requireUsableRows } from "../skipped.js";
 import { createIdentityIndex } from "./identity.js";
 import { kindCellOf } from "./kinds.js";
-import { doubtAbout, isClosed } from "./standing.js";
+import { doubtAbout, hasOtherUse, isClosed } from "./standing.js";
 import { VENUE_COLUMNS, createVenueReader, isFromOsm } from "./venueOfRecord.js";
 
 const MAX_MEGABYTES = 100;
@@ -24,7 +24,7 @@ export async function readVenueFile(city, file, { kind, column, encoding, now, o
     const fromOsm = isFromOsm(record);
     const namesKind = kindCellOf(record) !== "";
     result.fromOsm ||= fromOsm;
-    if (namesKind || record.otherUse || record.formerKind) classified++;
+    if (namesKind || hasOtherUse(record) || record.formerKind) classified++;
     else if (record.name) unclassified++;
 
     if (isClosed(record, now)) return countIn(result.skipped, SKIPPED.closed);

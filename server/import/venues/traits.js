@@ -55,7 +55,8 @@ export function traitsOf(record, onUnknown) {
       .filter(({ flag, category }) => isYes(record[flag]) || category.test(kindCellOf(record)))
       .map(({ trait }) => trait);
     const traits = [...(listed ?? []), ...tagged, ...implied];
-    return traits.length > 0 ? [...new Set(traits)] : listed;
+    const isDenied = IMPLIED[field].some(({ flag }) => record[flag] === "no");
+    return traits.length > 0 || isDenied ? [...new Set(traits)] : listed;
   }
 
   const dressCodes = listedIn(record.dressCode, "dressCode");

@@ -40,6 +40,7 @@ export const VENUE_COLUMNS = {
     ...STANDING_FIELDS,
     ...STREET_ADDRESS_FIELDS,
   },
+  flags: ["closed", "lgbtq", "liveMusic"],
   shown: ["name", ...Object.keys(STREET_ADDRESS_FIELDS)],
   needs: [[["name"]], POSITION_NEED],
 };

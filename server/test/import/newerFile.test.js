@@ -81,6 +81,11 @@ const UPSTAIRS = BARS[0].replace("Le Phare", "L'Étage");
 const NEW_BARS = {
   "beside the old one": [fileOf(UPSTAIRS, ...BARS), 1],
   "in a file of its own": [fileOf(UPSTAIRS), 1],
+  "with a similar name, in a file of its own": [fileOf(BARS[0].replace("Le Phare", "La Phase")), 1],
+  "with a similar name and another kind": [
+    FIRST.replace("Le Phare,bar", "Phare Club,nightclub"),
+    1,
+  ],
   "of another kind": [FIRST.replace("Le Phare,bar", "L'Étage,nightclub"), 1],
   "with a second newcomer": [
     fileOf(UPSTAIRS, UPSTAIRS.replace("L'Étage", "La Cave"), ...BARS.slice(1)),

@@ -25,13 +25,14 @@ const FILES = {
       { amenity: "bar", "was:amenity": "bank", disused: "no", opening_hours: "Mo off" },
       { amenity: "bar", opening_hours: "Closed" },
       { amenity: "bar", opening_hours: "off" },
-      { amenity: "pub", abandoned: "yes" },
+      { amenity: "bar", opening_hours: "Mo-Su off" },
+      { amenity: "pub", disused: "no", abandoned: "yes" },
       { amenity: "pub", name: "The Anchor (closed)" },
       { "demolished:amenity": "pub" },
       { "disused:amenity": "pub", opening_hours: "24/7" },
     ),
     ["pub"],
-    { closed: 6 },
+    { closed: 7 },
   ],
   "other things on the map": [
     overpass(
@@ -131,9 +132,10 @@ test("reads Overture's nested places, and never takes an object for a name", asy
     place("Le Phare", "dance_club", "open"),
     place("Le Quai", "bar", "permanently_closed"),
     place("Le Pain", "bakery"),
+    feature({ names: { primary: "Le Flou" } }, { type: "Point", coordinates: [2.35, 48.85] }),
   ];
 
-  await assert.rejects(bench.importVenues(places, { column: [["name", "names"]] }), /no name: 1/);
+  await assert.rejects(bench.importVenues(places, { column: [["name", "names"]] }), /no name: 2/);
   await bench.importVenues(places);
 
   const venues = (await bench.venues()).map(({ name, kind, address }) => [name, kind, address]);

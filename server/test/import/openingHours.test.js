@@ -30,7 +30,11 @@ const READABLE = [
   ],
   ["Sa-Su 18:00-02:00; Su 10:00-16:00", "Su 10:00-16:00, Sa 18:00-02:00"],
   ["Sa-Su 14:00-02:00, Su 14:00-21:00", "Su 14:00-21:00, Sa 14:00-02:00"],
+  ["Th-Fr 10:00-24:00, Fr 23:00-05:00", "Th 10:00-00:00, Fr 10:00-05:00"],
+  ["Sa-Su 00:00-02:00; Fr-Sa 18:00-23:59", "Fr 18:00-02:00, Sa 18:00-02:00"],
   // Spellings.
+  ["Lun-Mer 18h-2h; Mar off", "Mo 18:00-02:00, We 18:00-02:00"],
+  ["Open daily Fri-Sat 5pm-2am", "Fr 17:00-02:00, Sa 17:00-02:00"],
   ["Ven-Sam 23h-5h", "Fr 23:00-05:00, Sa 23:00-05:00"],
   ["mar. - mer. : 18h - minuit", "Tu 18:00-00:00, We 18:00-00:00"],
   ["Ouvert du jeudi au vendredi de 17h à 1h.", "Th 17:00-01:00, Fr 17:00-01:00"],
@@ -63,6 +67,8 @@ for (const [text, week] of READABLE) {
 
 const UNCERTAIN = [
   ...["Di 18:00-01:00", "Mar 18:00-01:00", "Fr 18:00-02:00; Nov-Mar off", "Fr 03:00+"],
+  ...["Closed Mondays. 5pm-2am", "Fermé le lundi, du mardi au dimanche de 18h à 2h"],
+  ...["Mo-Su 17:00-02:00, Mo-Fr 17:00-20:00", "Sa 18:00-02:00; Su,Dec 25 off, PH 16:00-22:00"],
   ...["Mo 11:30-10:00", "Mo-Fr 18:30 - ?", "Mo-Fr", "closed", "5-11pm"],
   ...["Apr-Sep: Su-Th 11:00-24:00", "Fr[-1] 21:00-03:00", 'Fr 18:00-23:00 "if sunny"'],
   ...["Mo-Fr 12:00-14:00; 18:00-23:00", "Fr 10:00-40:00", "Fr 25:00-02:00", "Fr sunset-02:00"],
