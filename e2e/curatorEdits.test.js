@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { metresBetween } from "#domain/geo.js";
 import { replaceAddresses } from "../server/geocoder/store.js";
+import { rowsOf } from "../server/test/support/answers.js";
 import { IDEA } from "../server/test/support/routes.js";
 import { browserTest, inFront, seeText, tap } from "./support/app.js";
 import {
@@ -97,6 +98,8 @@ browserTest("after removing a period and archiving, the form shows what it saves
   const { page, save } = await openForm(t, {
     openingHours: [period(2), period(4, "20:00"), openEnded],
   });
+  await timeField(page, "Saturday", "Closes").fill("3");
+  await timeField(page, "Saturday", "Closes").clear();
   await tap(page, "Tuesday: remove these hours");
   await tap(page, "Archive venue");
   await tap(page, "Archive");
@@ -235,4 +238,34 @@ browserTest("venues are listed by name, and an inbox card opens its own", async 
   await tap(page, "Feedback inbox");
   await row(page, `${ADDRESS} · Paris`).click();
   assert.equal(await field(page, "Address").inputValue(), ADDRESS);
+});
+
+async function saveAndLoseTheAnswer(page) {
+  await page.route(/curator\/venues(\/\w+)?$/, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await tap(page, "Save");
+  await page.getByText("Couldn't confirm").waitFor();
+}
+
+browserTest("what is changed after a lost answer is saved, to the same venue", async (t) => {
+  const { page, server, save } = await openForm(t);
+  await tap(page, "Jazz", "checkbox");
+  await saveAndLoseTheAnswer(page);
+  await tap(page, "Jazz", "checkbox");
+  assert.deepEqual((await save()).musicStyles, []);
+
+  await tap(page, "Add a venue");
+  await field(page, "Name").fill("Le Neuf");
+  await findAddress(page, ADDRESS);
+  await seeText(page, "The pin is here");
+  await tap(page, "Lounge", "radio");
+  await saveAndLoseTheAnswer(page);
+  await tap(page, "Rock", "checkbox");
+  await tap(page, "Save");
+  await seeText(page, "2 venues");
+  assert.equal(
+    (await rowsOf(server.db, "venues")).find(({ name }) => name === "Le Neuf").musicStyles,
+    '["rock"]',
+  );
 });

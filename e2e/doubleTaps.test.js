@@ -30,7 +30,7 @@ for (const [size, viewport] of [["large"], ["small", SMALL_PHONE]]) {
     }
 
     await tap(page, "Next");
-    await tap(page, "Next");
+    await doubleTap(page, "Next", page.getByText("Get started"));
     await doubleTap(page, "Get started", page.getByRole("button", { name: "Filters" }));
     await page.getByTestId("pin").waitFor();
     await doubleTap(page, "Filters", page.getByRole("dialog"));

@@ -1,13 +1,18 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { changedFields } from "@nightlife/domain/venueMerge.js";
+import { Failure } from "../lib/failure";
 import { queryClient, revalidate } from "../lib/queryClient";
 import { accountKey } from "../queries/account";
 import { curatorService } from "../services/curatorService";
 import { notify } from "../utils/notify";
+import { venueOfForm } from "../utils/venueForm";
 import { curatorVenuesQuery } from "./useCuratorVenues";
 import { useVenueForm } from "./useVenueForm";
+
+const holds = (venue, fields) => Object.keys(changedFields(venue, fields)).length === 0;
 
 /** The venue form and its writes. */
 export function useVenueEditor(city, opened) {
@@ -17,19 +22,36 @@ export function useVenueEditor(city, opened) {
   const [finished, setFinished] = useState(false);
   const { isDirty } = form.formState;
 
-  async function edit(changes) {
+  const unconfirmed = useRef(null);
+
+  async function store(base, fields) {
     try {
-      return await curatorService.editVenue(venue, changes);
+      const sending = base
+        ? curatorService.editVenue(base, fields)
+        : curatorService.createVenue({ ...fields, cityId: city.id });
+      return (await sending).venue;
     } catch (failure) {
+      if (failure.code === "unconfirmed") unconfirmed.current = fields;
       if (failure.code !== "edited_meanwhile") throw failure;
       const venues = await queryClient.fetchQuery({ ...listQuery, retry: false });
-      const latest = venues.find(({ id }) => id === venue.id);
-      const left = Object.keys(rebase(latest));
-      // The edit in between may be this very one, whose answer was lost.
-      if (changes.status ? latest.status === changes.status : left.length === 0)
-        return { venue: latest };
+      const latest = venues.find(({ id }) => id === base.id);
+      unconfirmed.current = null;
+      if (holds(latest, fields)) return latest;
+      rebase(base, latest);
       throw failure;
     }
+  }
+
+  // Sending a write again is safe, and the one way to learn what the form now differs from.
+  async function confirmedVenue() {
+    const fields = unconfirmed.current;
+    if (!fields) return venue;
+    const stored = await store(venue, fields);
+    const expected = venueOfForm({ ...venue, ...fields });
+    unconfirmed.current = null;
+    rebase(expected, stored);
+    if (!holds(stored, expected)) throw new Failure({ code: "edited_meanwhile" });
+    return stored;
   }
 
   // Put in the list at once, or reopening the venue before the refetch would edit a stale copy.
@@ -42,21 +64,22 @@ export function useVenueEditor(city, opened) {
   }
 
   const write = useMutation({
-    mutationFn: (fields) =>
-      venue ? edit(fields) : curatorService.createVenue({ ...fields, cityId: city.id }),
-    onSuccess: ({ venue: stored }, { status }) => {
+    async mutationFn(values) {
+      const base = await confirmedVenue();
+      if (base && holds(base, values)) return { base, stored: base };
+      return { base, stored: await store(base, base ? changedFields(base, values) : values) };
+    },
+    onSuccess: ({ base, stored }, { status }) => {
       showInList(stored);
       notify.success(t(`curator.venue.done.${status ?? "saved"}`));
-      if (status && isDirty) rebase(stored);
+      if (status && isDirty) rebase(base, stored);
       else setFinished(true);
     },
   });
 
   function save(values) {
-    if (conflicts.length > 0) return;
-    const fields = venue ? changedFields(venue, values) : values;
-    if (Object.keys(fields).length > 0) write.mutate(fields);
-    else setFinished(true);
+    Keyboard.dismiss();
+    if (conflicts.length === 0) write.mutate(values);
   }
 
   return {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { changedFields, differIn, mergeVenues, withPartOf } from "@nightlife/domain/venueMerge.js";
+import { differIn, mergeVenues, withPartOf } from "@nightlife/domain/venueMerge.js";
 import { formValuesOf, venueOfForm, venueResolver } from "../utils/venueForm";
 import { refill, useKeptDraft } from "./useKeptDraft";
 
@@ -23,17 +23,16 @@ export function useVenueForm(city, opened) {
     (draft) => show(...draft),
   );
 
-  /** Brings a newer version in under the typing, and returns what is then left to save. */
-  function rebase(latest) {
+  /** Brings the `latest` version in under what was typed over `base`. */
+  function rebase(base, latest) {
     const typed = form.getValues();
     const mine = venueOfForm(typed);
-    const { merged, conflicts: fresh } = mergeVenues(venue, mine, latest);
+    const { merged, conflicts: fresh } = mergeVenues(base, mine, latest);
     const { pinnedAddress } = differIn("place", merged, mine) ? formValuesOf(latest) : typed;
     const open = [...new Set([...conflicts, ...fresh])].filter((part) =>
       differIn(part, merged, latest),
     );
     show({ ...merged, pinnedAddress }, { venue: latest, conflicts: open });
-    return changedFields(latest, merged);
   }
 
   function settle(part, takeTheirs) {

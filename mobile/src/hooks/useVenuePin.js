@@ -1,13 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useFormState, useWatch } from "react-hook-form";
-import { metresBetween } from "@nightlife/domain/geo.js";
 import { geocodeInput } from "@nightlife/domain/inputs.js";
 import { curatorService } from "../services/curatorService";
 import { isPinInDoubt } from "../utils/venueForm";
 
-// Within this, a pin that someone placed is taken to be more exact than the register's.
-const SAME_ADDRESS_M = 100;
 const NO_PIN = { lat: null, lon: null };
 
 /** The venue form's pin, and the search that keeps it with its address. */
@@ -45,8 +42,7 @@ export function useVenuePin(form, city) {
     const sure = exact.length === 1 ? exact[0] : undefined;
     // With no sure match, the pin of the search before must not pass for this address.
     if (isFromSearch.current) pin(sure ?? NO_PIN, searched);
-    else if (sure && inDoubt)
-      pin(metresBetween(sure, point) > SAME_ADDRESS_M ? sure : point, searched);
+    else if (sure && inDoubt) pin(sure, searched);
   }
 
   const search = useMutation({

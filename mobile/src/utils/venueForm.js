@@ -35,6 +35,7 @@ export const venueOfForm = (values) => ({
     ...period,
     open: readClock(period.open),
     close: readClock(period.close),
+    openEnd: period.openEnd || undefined,
   })),
 });
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { readClock } from "@nightlife/domain/clockEntry.js";
 import { clock } from "@nightlife/domain/inputs.js";
+import { usualHoursOf } from "@nightlife/domain/kindDefaults.js";
 import { TrashIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
 import RoundButton from "../ui/RoundButton";
@@ -13,15 +14,20 @@ const ENDS = ["open", "close"];
 export default function PeriodFields({ period, day, showsErrors, onChange, onRemove }) {
   const { t } = useTranslation();
 
+  // Typing closes an open end, and emptying the field opens it again.
+  function typed(end, text) {
+    if (end === "open" || period.openEnd === undefined) return { [end]: text };
+    return { close: text || usualHoursOf("other")[1], openEnd: text === "" };
+  }
+
   function propsOf(end) {
-    const { openEnd, ...listed } = period;
-    const isOpenEnd = end === "close" && openEnd;
+    const isOpenEnd = end === "close" && period.openEnd;
     const read = readClock(period[end]);
     return {
       value: isOpenEnd ? "" : period[end],
       placeholder: isOpenEnd ? t("curator.hours.openEnd") : undefined,
       error: showsErrors && !clock.safeParse(read).success ? t("curator.hours.error") : undefined,
-      onChangeText: (text) => onChange({ ...(isOpenEnd ? listed : period), [end]: text }),
+      onChangeText: (text) => onChange({ ...period, ...typed(end, text) }),
       onBlur: () => read !== period[end] && onChange({ ...period, [end]: read }),
     };
   }

@@ -67,6 +67,7 @@ export default function FeedbackForm({ initialVenue = null, onSent }) {
         label={t("feedback.message")}
         hint={t("feedback.messageHint")}
         errorText={t("feedback.messageError")}
+        readOnly={isPending}
         multiline
       />
       <VenuePicker choice={choice} />

@@ -10,8 +10,8 @@ const ROOM_FOR_FIELD = 200;
 const topOf = (view, content) =>
   new Promise((resolve) => view.measureLayout(content, (_left, top) => resolve(top)));
 
-/** Scrolls to its first problem at each new `attempt` to send it. */
-export default function FormScroll({ attempt, children }) {
+/** Scrolls to its first problem at each new `attempt` to send it, and is `locked` meanwhile. */
+export default function FormScroll({ attempt, locked, children }) {
   const scroll = useRef(null);
   const content = useRef(null);
   const [problems] = useState(() => new Map());
@@ -30,11 +30,19 @@ export default function FormScroll({ attempt, children }) {
 
   return (
     <KeyboardScroll ref={scroll}>
-      <View ref={content} collapsable={false} style={styles.content}>
+      <View
+        ref={content}
+        collapsable={false}
+        inert={locked}
+        style={[styles.content, locked && styles.locked]}
+      >
         <FormProblems value={problems}>{children}</FormProblems>
       </View>
     </KeyboardScroll>
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: GUTTER, paddingBottom: 32, gap: GUTTER } });
+const styles = StyleSheet.create({
+  content: { padding: GUTTER, paddingBottom: 32, gap: GUTTER },
+  locked: { pointerEvents: "none" },
+});

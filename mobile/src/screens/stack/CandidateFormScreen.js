@@ -75,7 +75,7 @@ export default function CandidateFormScreen({ navigation, route }) {
   return (
     <Page title={t(city ? "curator.candidate.editTitle" : "curator.candidate.newTitle")}>
       <DiscardGuard when={formState.isDirty && !finished} />
-      <FormScroll attempt={formState.submitCount}>
+      <FormScroll locked={save.isPending} attempt={formState.submitCount}>
         <Card>
           <FormField
             control={control}

@@ -44,7 +44,7 @@ export default function VenueEditorScreen({ navigation, route }) {
   return (
     <Page title={t(venue ? "curator.venue.editTitle" : "curator.venue.newTitle")}>
       <DiscardGuard when={unsaved} />
-      <FormScroll attempt={`${submitCount} ${conflicts}`}>
+      <FormScroll locked={busy} attempt={`${submitCount} ${conflicts}`}>
         {conflicts.map((part) => (
           <ConflictCard
             key={part}
