@@ -160,3 +160,14 @@ browserTest("a slow first fix is waited for in words, and closes the city picker
   await page.getByRole("dialog").waitFor({ state: "detached" });
   await seeHeat(page);
 });
+
+browserTest("hours with an open end name no closing time", async (t) => {
+  const openingHours = [{ weekday: 5, open: "19:00", close: "02:00", openEnd: true }];
+  const page = await openApp(t, await cityWith(t, [{ name: "Le Phare", openingHours }]));
+  await openVenue(page, "Le Phare");
+
+  await seeText(page, "from 19:00");
+  const sheet = await page.getByRole("dialog").textContent();
+  assert.match(sheet, /Open from 19:00/);
+  assert.doesNotMatch(sheet, /02:00/);
+});
