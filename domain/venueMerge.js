@@ -6,7 +6,7 @@ const SETS = ["musicStyles", "clientele"];
 
 const fieldsPart = (...fields) => {
   const read = (venue) => Object.fromEntries(fields.map((field) => [field, venue[field]]));
-  return { read, copy: (source) => read(source) };
+  return { read, copy: read };
 };
 
 const dayPart = (weekday) => ({

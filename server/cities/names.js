@@ -3,7 +3,8 @@ import { namesOfCity } from "#domain/cityNames.js";
 import { LOCALES } from "#domain/inputs.js";
 import { plainWords } from "#domain/search.js";
 
-const COUNTRY_NAMES = LOCALES.map((locale) => new Intl.DisplayNames(locale, { type: "region" }));
+const namesOfCountry = (code) =>
+  LOCALES.map((locale) => new Intl.DisplayNames(locale, { type: "region" }).of(code));
 
 /** A name in Latin letters, as in odesa or new-york; "" in a script that has no such table. */
 export const slugOf = (name) =>
@@ -15,7 +16,7 @@ const keysOf = (name) =>
 /** Whether a city goes by a name, in any case, script or language of the app, country or not. */
 export function isCalled(city, name) {
   const keys = keysOf(name);
-  const endings = ["", ...COUNTRY_NAMES.map((names) => names.of(city.country))];
+  const endings = ["", ...namesOfCountry(city.country)];
   return namesOfCity(city)
     .flatMap((own) => endings.map((ending) => `${own} ${ending}`))
     .flatMap(keysOf)

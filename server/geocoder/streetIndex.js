@@ -1,3 +1,4 @@
+import { addUnder } from "../addUnder.js";
 import {
   essentialWords,
   hasInitial,
@@ -18,15 +19,10 @@ export function createStreetIndex() {
   function add({ number, name }) {
     const { direction, type, words } = parseStreetName(name);
     const street = { number, direction, type, isShortened: false, hasInitial: hasInitial(name) };
-    for (const key of [...keysOf(words), ...initialledKeysOf(words)]) addUnder(key, street);
-    for (const key of shortKeysOf(words)) addUnder(key, { ...street, isShortened: true });
+    for (const key of [...keysOf(words), ...initialledKeysOf(words)]) addUnder(byKey, key, street);
+    for (const key of shortKeysOf(words)) addUnder(byKey, key, { ...street, isShortened: true });
     const spelling = essentialWords(words).join("");
     if (CORRECTABLE_NAME.test(spelling)) correctable.push(spelling);
-  }
-
-  function addUnder(key, street) {
-    if (byKey.has(key)) byKey.get(key).push(street);
-    else byKey.set(key, [street]);
   }
 
   function find(name) {

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useDeferredValue, useMemo } from "react";
 import { createVenueSearch, plainWords } from "@nightlife/domain/search.js";
+import { queryClient } from "../lib/queryClient";
 import { accountKey } from "../queries/account";
 import { curatorService } from "../services/curatorService";
 import { useIsSignedIn } from "../stores/sessionStore";
@@ -9,6 +10,11 @@ export const curatorVenuesQuery = (cityId) => ({
   queryKey: accountKey("venues", cityId),
   queryFn: async () => (await curatorService.venues(cityId)).venues,
 });
+
+export async function fetchLatestVenue(cityId, venueId) {
+  const venues = await queryClient.fetchQuery({ ...curatorVenuesQuery(cityId), retry: false });
+  return venues.find(({ id }) => id === venueId);
+}
 
 const byName = (venues) =>
   venues

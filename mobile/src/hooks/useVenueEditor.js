@@ -9,7 +9,7 @@ import { accountKey } from "../queries/account";
 import { curatorService } from "../services/curatorService";
 import { notify } from "../utils/notify";
 import { venueOfForm } from "../utils/venueForm";
-import { curatorVenuesQuery } from "./useCuratorVenues";
+import { curatorVenuesQuery, fetchLatestVenue } from "./useCuratorVenues";
 import { useVenueForm } from "./useVenueForm";
 
 const holds = (venue, fields) => Object.keys(changedFields(venue, fields)).length === 0;
@@ -33,8 +33,7 @@ export function useVenueEditor(city, opened) {
     } catch (failure) {
       if (failure.code === "unconfirmed") unconfirmed.current = fields;
       if (failure.code !== "edited_meanwhile") throw failure;
-      const venues = await queryClient.fetchQuery({ ...listQuery, retry: false });
-      const latest = venues.find(({ id }) => id === base.id);
+      const latest = await fetchLatestVenue(city.id, base.id);
       unconfirmed.current = null;
       if (holds(latest, fields)) return latest;
       rebase(base, latest);

@@ -1,7 +1,7 @@
 import { getLocales } from "expo-localization";
 import { cityNameIn } from "@nightlife/domain/cityNames.js";
 import { metresBetween } from "@nightlife/domain/geo.js";
-import { MINUTE_MS, toIso, wallTime } from "@nightlife/domain/time.js";
+import { MINUTE_MS, formatClock, formatDate } from "@nightlife/domain/time.js";
 import i18n from "../lib/i18n";
 import { serverNow } from "../queries/catalogue";
 
@@ -32,9 +32,9 @@ const onDeviceClock = (instant) => instant - new Date(instant).getTimezoneOffset
 /** A time in a city's zone or, without one, on the device, with its date unless that is today. */
 export function momentText(instant, zone) {
   const partsOf = (at) =>
-    toIso(zone ? wallTime(at, zone) : onDeviceClock(at))
-      .slice(0, 16)
-      .split("T");
+    [formatDate, formatClock].map((format) =>
+      zone ? format(at, zone) : format(onDeviceClock(at), "UTC"),
+    );
   const [date, time] = partsOf(instant);
   if (date === partsOf(serverNow())[0]) return time;
   const [, month, day] = date.split("-").map(Number);

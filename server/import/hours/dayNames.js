@@ -1,15 +1,14 @@
-import { foldText } from "#domain/text.js";
+import { plainWords } from "#domain/search.js";
 
 export const WEEKDAYS = ["Su", "Mo", "Tu", "We", "Th", "Fr", "Sa"];
 export const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
 
 const WORD = /\p{L}[\p{L}'’]+/gu;
-const plainWord = (word) => foldText(word).replace(/['’ʼ]/g, "");
 
 // The app's languages, and those of the cities' neighbours. The year 2023 began on a Sunday.
 const LANGUAGES = ["en", "fr", "uk", "de", "es", "ru"].map((language) => {
   const { format } = new Intl.DateTimeFormat(language, { weekday: "long", timeZone: "UTC" });
-  return WEEKDAYS.map((_, day) => plainWord(format(Date.UTC(2023, 0, 1 + day))));
+  return WEEKDAYS.map((_, day) => plainWords(format(Date.UTC(2023, 0, 1 + day))));
 });
 
 /**
@@ -19,7 +18,9 @@ const LANGUAGES = ["en", "fr", "uk", "de", "es", "ru"].map((language) => {
 export function withStandardDays(text) {
   const words = [...new Set(text.match(WORD))].filter((word) => !WEEKDAYS.includes(word));
   const meanings = new Map(
-    words.map((word) => [word, meaningsOf(plainWord(word))]).filter(([, all]) => all.some(Boolean)),
+    words
+      .map((word) => [word, meaningsOf(plainWords(word))])
+      .filter(([, all]) => all.some(Boolean)),
   );
   const readings = LANGUAGES.map((_, language) => language)
     .filter((language) => [...meanings.values()].every((all) => all[language]))

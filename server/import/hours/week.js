@@ -1,10 +1,11 @@
-import { usualHoursOf } from "#domain/kindDefaults.js";
+import { NIGHT_STARTS_AT, usualHoursOf } from "#domain/kindDefaults.js";
 import { DAY_MINUTES, clockOfMinutes, minutesOfClock } from "#domain/time.js";
 import { WEEKDAYS } from "./dayNames.js";
 
 const WEEKEND_NIGHTS = [5, 6];
 const MAX_HANDOVER_MINUTES = 120;
-const [SMALL_HOURS, DAWN, MORNING, AFTERNOON, EVENING, LATE] = [2, 6, 8, 13, 20, 22].map(
+const DAWN = NIGHT_STARTS_AT * 60;
+const [SMALL_HOURS, MORNING, AFTERNOON, EVENING, LATE] = [2, 8, 13, 20, 22].map(
   (hour) => hour * 60,
 );
 

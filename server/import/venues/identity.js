@@ -1,4 +1,5 @@
 import { metresBetween } from "#domain/geo.js";
+import { addUnder } from "../../addUnder.js";
 import { keyOf } from "../columns.js";
 import { isOsmId } from "./venueOfRecord.js";
 
@@ -60,11 +61,6 @@ export function createNeighbourhood(venues) {
       AROUND.map((east) => byCell.get(keyAt(point, north, east)) ?? []),
     ).flatMap((cell) => (cell.length > MAX_NEIGHBOURS ? [] : cell.filter(isNear)));
   };
-}
-
-function addUnder(lists, key, venue) {
-  if (lists.has(key)) lists.get(key).push(venue);
-  else lists.set(key, [venue]);
 }
 
 /** A stored venue as the file last gave it, so that a curator's changes do not hide it. */

@@ -29,15 +29,25 @@ export function matchToStored(venues, identities) {
   claim(stored.withSameId);
 
   const storedNear = createNeighbourhood(unclaimed);
-  const alike = (share) => (venue) =>
-    storedNear(venue).filter((old) => mayBeOne(venue, old) && isRespelling(venue, old, share));
-  claim((venue) => [...stored.withSamePlace(venue), ...alike(0)(venue)]);
+  const isAlike = (venue, old) =>
+    mayBeOne(venue, old) && isRespelling(venue, old, MAX_SHARE_RESPELT);
+  const alike = new Map();
+  claim((venue) => {
+    alike.set(
+      venue,
+      storedNear(venue).filter((old) => isAlike(venue, old)),
+    );
+    return [
+      ...stored.withSamePlace(venue),
+      ...alike.get(venue).filter((old) => isRespelling(venue, old, 0)),
+    ];
+  });
 
   // A file that lacks most of the city is another list, whose bar may well share an address.
   const sure = new Map(matches);
   const half = identities.filter(isListed).length / 2;
   const departures = () => [...unclaimed].filter(isListed);
-  claim((venue) => alike(MAX_SHARE_RESPELT)(venue).filter(({ isImported }) => isImported));
+  claim((venue) => alike.get(venue).filter(({ isImported }) => isImported));
   const renames = renamesAmong(unmatched(), departures());
   claim((venue) => renames.get(venue) ?? []);
   return departures().length <= half ? matches : sure;

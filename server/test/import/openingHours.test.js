@@ -98,6 +98,22 @@ test("any week written in the notation is open at just the same times", () => {
   fc.assert(property, SEEDED);
 });
 
+test("any periods that start after the morning are read back to the minute", () => {
+  const clock = (min) => fc.integer({ min, max: 1439 }).map(clockOfMinutes);
+  const spans = fc.array(fc.record({ open: clock(13 * 60), close: clock(0) }), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  const property = fc.property(fc.nat(6), spans, (weekday, all) => {
+    const text = `${DAYS[weekday]} ${all.map(({ open, close }) => `${open}-${close}`)}`;
+    assert.deepEqual(
+      parseOpeningHours(text),
+      all.map((span) => ({ weekday, ...span })),
+    );
+  });
+  fc.assert(property, SEEDED);
+});
+
 test("any text gives valid hours or none, and never throws", () => {
   const piece = fc.constantFrom(...DAYS, "18:00", "2h", "26:00", "off", "PH", ...'-,; ["+');
   const property = fc.property(fc.array(piece), (pieces) => {

@@ -3,8 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { ActivityIndicator } from "react-native";
 import { MapPinIcon } from "../../constants/icons";
 import { COLORS } from "../../constants/theme";
-import { curatorVenuesQuery } from "../../hooks/useCuratorVenues";
-import { queryClient } from "../../lib/queryClient";
+import { fetchLatestVenue } from "../../hooks/useCuratorVenues";
 import { liveCityById } from "../../queries/catalogue";
 import { notify } from "../../utils/notify";
 import { cityName, joined } from "../../utils/wording";
@@ -16,12 +15,11 @@ export default function FeedbackVenueLink({ feedback }) {
   const navigation = useNavigation();
   const city = liveCityById(cityId);
   const { mutate, isPending } = useMutation({
-    mutationFn: () => queryClient.fetchQuery({ ...curatorVenuesQuery(cityId), retry: false }),
+    mutationFn: () => fetchLatestVenue(cityId, venueId),
     onError: notify.failure,
   });
 
-  function openForm(venues) {
-    const venue = venues.find(({ id }) => id === venueId);
+  function openForm(venue) {
     if (navigation.isFocused()) navigation.navigate("VenueEditor", { cityId, venue });
   }
 
