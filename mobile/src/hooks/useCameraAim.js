@@ -19,6 +19,8 @@ export function useCameraAim({ frame, hour, scene, isBehind, isCityInView }) {
 
   useEffect(() => {
     if (!aim || !scene || isBehind) return;
+    // A drag between the render and this effect has dropped the aim.
+    if (aim !== useCameraStore.getState().aim) return;
     const {
       view,
       selection: { table, rows },
