@@ -2,6 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MapPinIcon, XIcon } from "../../constants/icons";
 import { TONES } from "../../constants/theme";
+import { selectPosition, useLocationStore } from "../../stores/locationStore";
+import { distanceText, joined } from "../../utils/wording";
+import Callout from "../ui/Callout";
 import ListRow from "../ui/ListRow";
 import RoundButton from "../ui/RoundButton";
 import TextField from "../ui/TextField";
@@ -10,6 +13,7 @@ import Typography from "../ui/Typography";
 /** Shows a `choice` from useVenueChoice. */
 export default function VenuePicker({ choice }) {
   const { t } = useTranslation();
+  const position = useLocationStore(selectPosition);
   const { state, canSearch, matches, type, choose } = choice;
   const { venue, query, isAsked } = state;
 
@@ -32,7 +36,7 @@ export default function VenuePicker({ choice }) {
         placeholder={t("search.field")}
         hint={matches?.length === 0 && t("feedback.noVenue")}
         value={query}
-        error={isAsked && t("feedback.pickVenue")}
+
         onChangeText={type}
         autoCorrect={false}
         returnKeyType="search"
@@ -43,10 +47,11 @@ export default function VenuePicker({ choice }) {
           icon={MapPinIcon}
           colors={TONES.neutral}
           title={match.name}
-          detail={match.address}
+          detail={joined(match.address, distanceText(position, match))}
           onPress={() => choose(match)}
         />
       ))}
+      {isAsked && <Callout text={t("feedback.pickVenue")} />}
     </View>
   );
 }
