@@ -114,6 +114,8 @@ browserTest("a damaged cache is a miss, and another database's is dropped", asyn
   const other = await startServer(t, { env: { PORT: new URL(server.url).port } });
   await other.addVenues([{ name: "Le Hibou" }]);
   await seePin(page, "Le Hibou", "warm");
+  // The venues may arrive before the catalogue, which is what names the database.
+  await page.waitForFunction(() => !localStorage.getItem("session-token"));
   assert.equal(await page.evaluate(() => localStorage.getItem("session-token")), null);
 });
 
